@@ -1,0 +1,17 @@
+const NAMES_BY_LANGUAGE = {
+  es: require('i18n-iso-countries/langs/es.json').countries,
+  en: require('i18n-iso-countries/langs/en.json').countries,
+};
+
+const COUNTRIES = Object.keys(NAMES_BY_LANGUAGE.es);
+
+/** Returns every known name of an ISO 3166 alpha-2 `country`, abbreviations included. */
+const getCountryAliases = (country, language) => [NAMES_BY_LANGUAGE[language][country]].flat();
+
+/** Returns the shortest name that is not an abbreviation: "United States", not "USA". */
+const getCountryName = (country, language) =>
+  getCountryAliases(country, language)
+    .filter((name) => name !== name.toUpperCase())
+    .sort((first, second) => first.length - second.length)[0];
+
+module.exports = { COUNTRIES, getCountryAliases, getCountryName };

@@ -1,0 +1,4 @@
+const DEFAULT_LANGUAGE = 'es';
+const LANGUAGES = [DEFAULT_LANGUAGE, 'en'];
+
+module.exports = { DEFAULT_LANGUAGE, LANGUAGES };

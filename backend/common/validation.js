@@ -1,0 +1,75 @@
+const Ajv = require('ajv');
+const addFormats = require('ajv-formats');
+const addTransformKeyword = require('ajv-keywords/dist/keywords/transform');
+const { normalizeSearchText } = require('./text');
+
+// Each format's name is also the code of its field error.
+const FORMATS = {
+  date: addFormats.get('date'),
+  email: addFormats.get('email'),
+  // RFC 3339 allows leap seconds, which Date cannot parse.
+  instant: (value) => addFormats.get('date-time').validate(value) && !isNaN(Date.parse(value)),
+  name: (value) => normalizeSearchText(value) !== '',
+  webUrl: /^https?:\/\/[^\s/?#@]+(?:[/?#]\S*)?$/i,
+};
+
+const CODE_BY_KEYWORD = {
+  required: 'required',
+  additionalProperties: 'unknownField',
+  minLength: 'tooShort',
+  maxLength: 'tooLong',
+  minimum: 'tooSmall',
+  maximum: 'tooLarge',
+  minItems: 'tooFew',
+  maxItems: 'tooMany',
+  uniqueItems: 'repeated',
+};
+
+const createAjv = (options) =>
+  addTransformKeyword(
+    new Ajv({
+      allErrors: true,
+      useDefaults: true,
+      verbose: true,
+      validateSchema: false,
+      formats: FORMATS,
+      ...options,
+    }),
+  );
+
+const bodyAjv = createAjv();
+const queryAjv = createAjv({ coerceTypes: true });
+
+const getFieldPath = ({ instancePath, params }) =>
+  [...instancePath.split('/'), params.missingProperty ?? params.additionalProperty]
+    .filter(Boolean)
+    .join('.') || 'input';
+
+const toFieldError = ({ keyword, params, data, message }) => {
+  if (data === '' || data === null) {
+    return { code: 'required', message: 'must not be empty' };
+  }
+  const code = params.format ?? CODE_BY_KEYWORD[keyword] ?? 'invalid';
+  return { code, message, ...(params.limit !== undefined && { limit: params.limit }) };
+};
+
+const validateWith = (ajv, schema, input) => {
+  const validate = ajv.compile(schema);
+  if (validate(input)) {
+    return null;
+  }
+  // Reversed, so that the first error of each field is the one that remains.
+  const errors = [...validate.errors].reverse();
+  return Object.fromEntries(errors.map((error) => [getFieldPath(error), toFieldError(error)]));
+};
+
+/**
+ * Trims and completes `input` in place. Returns null if it matches `schema`, otherwise
+ * `{ [fieldPath]: { code, message, limit? } }`, where a path looks like `songs.3`.
+ */
+const findFieldErrors = (schema, input) => validateWith(bodyAjv, schema, input);
+
+/** As `findFieldErrors`, and converts query strings to the schema's numbers and booleans. */
+const findQueryFieldErrors = (schema, query) => validateWith(queryAjv, schema, query);
+
+module.exports = { findFieldErrors, findQueryFieldErrors };
