@@ -1,0 +1,8 @@
+const { createFunctions } = require('./createFunctions');
+
+module.exports = createFunctions({
+  createDependencies: () => ({
+    getNow: () => new Date(),
+    getClientIp: (request) => request.ip,
+  }),
+});

@@ -1,0 +1,89 @@
+const { getCountryName } = require('@estruendo/common/countries');
+const {
+  buildSearchPrefixes,
+  buildSortKey,
+  normalizeSearchText,
+} = require('@estruendo/common/text');
+const chunk = require('lodash/chunk');
+const pick = require('lodash/pick');
+const { toCountDeltas, writeChanges } = require('./changes');
+const {
+  MAX_DISJUNCTION_COUNT,
+  getCollection,
+  readDocument,
+  readDocumentsById,
+  readQuery,
+} = require('./database');
+const { writeBandLocationCounts } = require('./locationModel');
+const { mapPage, readSearchPage } = require('./pagination');
+const { buildShuffleKey } = require('../utils/shuffleKey');
+
+const BAND_FIELDS = [
+  'name',
+  'country',
+  'city',
+  'genres',
+  'formedYear',
+  'imageUrl',
+  'createdBy',
+  'updatedAt',
+];
+
+const getBands = () => getCollection('bands');
+
+const getSearchTexts = (band) => [band.name, band.city];
+
+const toBand = (document) => pick(document, 'id', BAND_FIELDS);
+
+const toStoredFields = (band) => ({
+  ...pick(band, BAND_FIELDS),
+  nameKey: normalizeSearchText(band.name),
+  cityKey: normalizeSearchText(band.city),
+  // A tab sorts before every character of a sort key, so each part orders the next.
+  sortKey: [getCountryName(band.country, 'es'), band.city, band.name].map(buildSortKey).join('\t'),
+  shuffleKey: buildShuffleKey(band.id),
+  searchPrefixes: buildSearchPrefixes(getSearchTexts(band)),
+});
+
+const findBand = async (id, transaction) => {
+  const document = await readDocument(getBands().doc(id), transaction);
+  return document && toBand(document);
+};
+
+const findBandsById = async (ids, transaction) =>
+  (await readDocumentsById(getBands(), ids, transaction)).map(toBand);
+
+/** Returns every band called one of `names`, ignoring case, accents and punctuation. */
+const findBandsByName = async (names) => {
+  const nameKeys = [...new Set(names.map(normalizeSearchText))];
+  const results = await Promise.all(
+    chunk(nameKeys, MAX_DISJUNCTION_COUNT).map((keys) =>
+      readQuery(
+        getBands()
+          .select(...BAND_FIELDS)
+          .where('nameKey', 'in', keys),
+      ),
+    ),
+  );
+  return results.flat().map(toBand);
+};
+
+/** Lists bands by country, then city, then name. */
+const listBands = async ({ country, city, searchText, cursor }) => {
+  let query = getBands().select(...BAND_FIELDS, 'sortKey');
+  if (country) {
+    query = query.where('country', '==', country);
+  }
+  if (city) {
+    query = query.where('cityKey', '==', normalizeSearchText(city));
+  }
+  const pageOptions = { sortFields: ['sortKey'], cursor, searchText, getSearchTexts };
+  return mapPage(await readSearchPage(query, pageOptions), toBand);
+};
+
+const writeBands = (writer, changes) => {
+  writeChanges(writer, getBands(), changes, toStoredFields);
+  writeBandLocationCounts(writer, toCountDeltas(changes));
+};
+
+module.exports = { findBand, findBandsById, findBandsByName, listBands, writeBands };

@@ -1,0 +1,130 @@
+const { DAY_MS } = require('@estruendo/common/durations');
+const {
+  getEventDates,
+  getEventExpiry,
+  getEventStatus,
+  matchesEventFilters,
+} = require('@estruendo/common/events');
+const { MAX_EVENT_DURATION_DAYS } = require('@estruendo/common/limits');
+const { buildSearchPrefixes, normalizeSearchText } = require('@estruendo/common/text');
+const pick = require('lodash/pick');
+const { toCountDeltas, writeChanges } = require('./changes');
+const { getCollection, readDocument, readDocumentsById } = require('./database');
+const { writeEventLocationCounts } = require('./locationModel');
+const { readSearchPage } = require('./pagination');
+
+const EVENT_FIELDS = [
+  'name',
+  'kind',
+  'venue',
+  'city',
+  'country',
+  'timeZone',
+  'startsAt',
+  'startOffsetMinutes',
+  'endsAt',
+  'endOffsetMinutes',
+  'bandIds',
+  'bands',
+  'genres',
+  'ticketUrl',
+  'imageUrl',
+  'description',
+  'price',
+  'isSoldOut',
+  'status',
+  'updatedAt',
+];
+
+// Firestore orders by every field that has a range filter. Always ordering by all four lets one
+// index serve the queries with and without dates.
+const SORT_FIELDS = ['startsAt', 'expiresAt', 'firstDate', 'lastDate'];
+
+const getEvents = () => getCollection('events');
+
+const getSearchTexts = (event) => [
+  event.name,
+  event.venue,
+  event.city,
+  ...event.bands.map((band) => band.name),
+];
+
+/** `status` follows the clock; `announcedStatus` is what the editor set. */
+const toEvent = (document, now) => ({
+  ...pick(document, 'id', EVENT_FIELDS),
+  status: getEventStatus(document, now),
+  announcedStatus: document.status,
+});
+
+const buildFilterKey = ({ country = '', city = '', genre = '', bandId }) =>
+  [country, normalizeSearchText(city), bandId ? `band:${bandId}` : genre].join('|');
+
+/** Returns a key for each filter combination that matches `event`, so one index serves them all. */
+const buildFilterKeys = ({ country, city, genres, bandIds }) => {
+  const locations = [{}, { country }, { city }, { country, city }];
+  const lineupFilters = [
+    {},
+    ...genres.map((genre) => ({ genre })),
+    ...bandIds.map((bandId) => ({ bandId })),
+  ];
+  return locations.flatMap((location) =>
+    lineupFilters.map((lineupFilter) => buildFilterKey({ ...location, ...lineupFilter })),
+  );
+};
+
+const toStoredFields = (event) => ({
+  ...pick(event, EVENT_FIELDS),
+  ...getEventDates(event),
+  status: event.status === 'past' ? event.announcedStatus : event.status,
+  expiresAt: getEventExpiry(event),
+  filterKeys: buildFilterKeys(event),
+  searchPrefixes: buildSearchPrefixes(getSearchTexts(event)),
+});
+
+const findEvent = async (id, now, transaction) => {
+  const document = await readDocument(getEvents().doc(id), transaction);
+  return document && toEvent(document, now);
+};
+
+const findEventsById = async (ids, now, transaction) => {
+  const documents = await readDocumentsById(getEvents(), ids, transaction);
+  return documents.map((document) => toEvent(document, now));
+};
+
+const buildUpcomingQuery = ({ startDate, endDate }, now) => {
+  const earliestStart = new Date(now - MAX_EVENT_DURATION_DAYS * DAY_MS);
+  let query = getEvents()
+    .select(...new Set([...EVENT_FIELDS, ...SORT_FIELDS]))
+    .where('startsAt', '>=', earliestStart.toISOString())
+    .where('expiresAt', '>', now.toISOString());
+  if (startDate) {
+    query = query.where('lastDate', '>=', startDate);
+  }
+  if (endDate) {
+    query = query.where('firstDate', '<=', endDate);
+  }
+  return query;
+};
+
+/** Lists the events that are not past, in date order. */
+const listUpcomingEvents = async ({ cursor, pageSize, searchText, ...filters }, now) => {
+  let query = buildUpcomingQuery(filters, now);
+  if (!searchText) {
+    query = query.where('filterKeys', 'array-contains', buildFilterKey(filters));
+  }
+  const pageOptions = { sortFields: SORT_FIELDS, cursor, pageSize, searchText, getSearchTexts };
+  const page = await readSearchPage(query, pageOptions);
+  // A filter key holds a band or a genre, so their combination is checked in memory.
+  const items = page.items.filter((document) => matchesEventFilters(document, filters));
+  return { ...page, items: items.map((document) => toEvent(document, now)) };
+};
+
+const writeEvents = (writer, changes) => {
+  writeChanges(writer, getEvents(), changes, toStoredFields);
+  writeEventLocationCounts(
+    writer,
+    toCountDeltas(changes).map((event) => ({ ...event, expiresAt: getEventExpiry(event) })),
+  );
+};
+
+module.exports = { findEvent, findEventsById, listUpcomingEvents, writeEvents };
