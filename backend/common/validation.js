@@ -1,7 +1,10 @@
 const Ajv = require('ajv');
 const addFormats = require('ajv-formats');
 const addTransformKeyword = require('ajv-keywords/dist/keywords/transform');
+const { parseUploadedImageId } = require('./imageUrls');
 const { normalizeSearchText } = require('./text');
+
+const WEB_URL_PATTERN = /^https?:\/\/[^\s/?#@]+(?:[/?#]\S*)?$/i;
 
 // Each format's name is also the code of its field error.
 const FORMATS = {
@@ -10,7 +13,8 @@ const FORMATS = {
   // RFC 3339 allows leap seconds, which Date cannot parse.
   instant: (value) => addFormats.get('date-time').validate(value) && !isNaN(Date.parse(value)),
   name: (value) => normalizeSearchText(value) !== '',
-  webUrl: /^https?:\/\/[^\s/?#@]+(?:[/?#]\S*)?$/i,
+  webUrl: WEB_URL_PATTERN,
+  imageUrl: (value) => WEB_URL_PATTERN.test(value) || parseUploadedImageId(value) !== null,
 };
 
 const CODE_BY_KEYWORD = {

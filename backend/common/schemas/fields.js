@@ -37,6 +37,7 @@ const genreSchema = { type: 'string', enum: GENRES };
 const dateSchema = { type: 'string', format: 'date' };
 const instantSchema = { type: 'string', format: 'instant' };
 const webUrlSchema = { ...buildTextSchema(1, 2000), format: 'webUrl' };
+const imageUrlSchema = { ...buildTextSchema(1, 2000), format: 'imageUrl' };
 
 const emptyInputSchema = buildObjectSchema({});
 const idInputSchema = buildObjectSchema({ id: idSchema }, ['id']);
@@ -59,6 +60,7 @@ module.exports = {
   dateSchema,
   instantSchema,
   webUrlSchema,
+  imageUrlSchema,
   emptyInputSchema,
   idInputSchema,
   pageInputSchema,
