@@ -1,0 +1,14 @@
+const { createHash } = require('node:crypto');
+const { normalizeSearchText } = require('@estruendo/common/text');
+
+/** Returns a key that is equal for `texts` that differ only in case, accents or punctuation. */
+const buildIdentityKey = (texts) =>
+  createHash('sha256').update(texts.map(normalizeSearchText).join('|')).digest('hex').slice(0, 32);
+
+const buildEventKey = ({ name, venue, city, startsAt }) =>
+  buildIdentityKey([name, venue, city, new Date(startsAt).toISOString()]);
+
+const buildTriviaQuestionKey = ({ text, options, correctIndex }) =>
+  buildIdentityKey([text, options[correctIndex]]);
+
+module.exports = { buildIdentityKey, buildEventKey, buildTriviaQuestionKey };
