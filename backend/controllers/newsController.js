@@ -1,4 +1,4 @@
-const { findNewsItemsById, listNewsItems } = require('../models/newsModel');
+const { findNewsItem, listNewsItems } = require('../models/newsModel');
 const { createNotFoundError } = require('../utils/ApiError');
 
 const listNews = async (request, response) => {
@@ -6,7 +6,7 @@ const listNews = async (request, response) => {
 };
 
 const getNewsItem = async (request, response) => {
-  const [newsItem] = await findNewsItemsById([request.input.id]);
+  const newsItem = await findNewsItem(request.input.id);
   if (!newsItem) {
     throw createNotFoundError('news item', request.input.id);
   }

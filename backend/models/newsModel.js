@@ -1,13 +1,7 @@
 const { buildSearchPrefixes, normalizeSearchText } = require('@estruendo/common/text');
-const chunk = require('lodash/chunk');
 const pick = require('lodash/pick');
 const { writeChanges } = require('./changes');
-const {
-  MAX_DISJUNCTION_COUNT,
-  getCollection,
-  readDocumentsById,
-  readQuery,
-} = require('./database');
+const { getCollection, readDocument, readDocumentsById, readQuery } = require('./database');
 const { readSearchPage } = require('./pagination');
 
 const NEWS_ITEM_FIELDS = [
@@ -22,36 +16,40 @@ const NEWS_ITEM_FIELDS = [
   'readingMinutes',
 ];
 
-const getNews = () => getCollection('news');
+const IMPORTED_ITEM_FIELDS = [...NEWS_ITEM_FIELDS, 'firstSeenAt'];
 
-const selectNewsItems = () => getNews().select(...NEWS_ITEM_FIELDS);
+const getNews = () => getCollection('news');
 
 const getSearchTexts = (newsItem) => [newsItem.title, ...newsItem.categories];
 
-const toNewsItem = (document) => pick(document, 'id', NEWS_ITEM_FIELDS);
+const toImportedItem = (document) => pick(document, 'id', IMPORTED_ITEM_FIELDS);
 
 const toStoredFields = (newsItem) => ({
-  ...pick(newsItem, NEWS_ITEM_FIELDS),
+  ...pick(newsItem, IMPORTED_ITEM_FIELDS),
   categoryKeys: newsItem.categories.map(normalizeSearchText),
   searchPrefixes: buildSearchPrefixes(getSearchTexts(newsItem)),
 });
 
-const findNewsItemsById = async (ids) => (await readDocumentsById(getNews(), ids)).map(toNewsItem);
+const findNewsItem = async (id) => {
+  const document = await readDocument(getNews().doc(id));
+  return document && pick(document, 'id', NEWS_ITEM_FIELDS);
+};
 
-const findNewsItemsByLink = async (links) => {
-  const results = await Promise.all(
-    chunk(links, MAX_DISJUNCTION_COUNT).map((linkChunk) =>
-      readQuery(selectNewsItems().where('link', 'in', linkChunk)),
-    ),
-  );
-  return results.flat();
+/** An imported item is a NewsItem with the `firstSeenAt` that later refreshes need. */
+const findImportedItemsById = async (ids) =>
+  (await readDocumentsById(getNews(), ids)).map(toImportedItem);
+
+const findImportedItemByLink = async (link) => {
+  const [document] = await readQuery(getNews().where('link', '==', link).limit(1));
+  return document ? toImportedItem(document) : null;
 };
 
 /** Lists news items, newest first. A query takes `category` or `searchText`, not both. */
 const listNewsItems = ({ category, searchText, cursor, pageSize }) => {
-  const query = category
-    ? selectNewsItems().where('categoryKeys', 'array-contains', normalizeSearchText(category))
-    : selectNewsItems();
+  let query = getNews().select(...NEWS_ITEM_FIELDS);
+  if (category) {
+    query = query.where('categoryKeys', 'array-contains', normalizeSearchText(category));
+  }
   return readSearchPage(query, {
     sortFields: ['publishedAt'],
     direction: 'desc',
@@ -65,4 +63,10 @@ const listNewsItems = ({ category, searchText, cursor, pageSize }) => {
 const writeNewsItems = (writer, changes) =>
   writeChanges(writer, getNews(), changes, toStoredFields);
 
-module.exports = { findNewsItemsById, findNewsItemsByLink, listNewsItems, writeNewsItems };
+module.exports = {
+  findNewsItem,
+  findImportedItemsById,
+  findImportedItemByLink,
+  listNewsItems,
+  writeNewsItems,
+};
