@@ -1,9 +1,11 @@
 const { findBand } = require('../models/bandModel');
 const { listUpcomingEvents } = require('../models/eventModel');
 const { listNewsItems } = require('../models/newsModel');
+const { listReleaseAlerts } = require('../models/releaseAlertModel');
 const { listVideos } = require('../models/videoModel');
 
 const NEWS_ITEM_COUNT = 5;
+const RELEASE_COUNT = 5;
 
 // News is matched by the band's name, so it is the only section that waits for the band.
 const findBandWithNews = async (bandId) => {
@@ -17,12 +19,20 @@ const findBandWithNews = async (bandId) => {
 
 /** Returns the band with the sections of its detail screen, or null. */
 const findBandDetail = async (bandId, now) => {
-  const [band, eventPage, videoPage] = await Promise.all([
+  const [band, eventPage, videoPage, releasePage] = await Promise.all([
     findBandWithNews(bandId),
     listUpcomingEvents({ bandId }, now),
     listVideos({ bandId }),
+    listReleaseAlerts({ bandId, pageSize: RELEASE_COUNT }),
   ]);
-  return band && { ...band, events: eventPage.items, videos: videoPage.items };
+  return (
+    band && {
+      ...band,
+      events: eventPage.items,
+      videos: videoPage.items,
+      releases: releasePage.items,
+    }
+  );
 };
 
 module.exports = { findBandDetail };
