@@ -14,18 +14,19 @@ const grantAchievements = async (userId, kinds, now) => {
   return achievements.filter((_, index) => isCreatedByIndex[index]);
 };
 
+const summarizeTriviaStats = ({ bestScore, playedDates }, now, timeZone) => ({
+  bestTriviaScore: bestScore,
+  triviaStreak: calculateCurrentStreak(playedDates, getLocalDate(now, timeZone)),
+  lastTriviaDate: playedDates.at(-1) ?? null,
+});
+
 /** Returns the game fields of a member's profile. */
 const getGameSummary = async (userId, now, timeZone) => {
   const [achievements, stats] = await Promise.all([
     listAchievements(userId),
     findTriviaStats(userId),
   ]);
-  return {
-    achievements,
-    bestTriviaScore: stats.bestScore,
-    triviaStreak: calculateCurrentStreak(stats.playedDates, getLocalDate(now, timeZone)),
-    lastTriviaDate: stats.playedDates.at(-1) ?? null,
-  };
+  return { achievements, ...summarizeTriviaStats(stats, now, timeZone) };
 };
 
-module.exports = { grantAchievements, getGameSummary };
+module.exports = { grantAchievements, summarizeTriviaStats, getGameSummary };
