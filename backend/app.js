@@ -1,6 +1,7 @@
 const express = require('express');
 const { refuseUnknownOperation, sendError } = require('./middleware/handleErrors');
 const { readRequestContext } = require('./middleware/readRequestContext');
+const { sendRateLimitError } = require('./middleware/sendRateLimitError');
 const { createRouter } = require('./routes');
 
 // The app mounts no body parser: Cloud Functions has already consumed the request stream.
@@ -13,6 +14,7 @@ const createApp = (dependencies) => {
   app.use(readRequestContext(dependencies.getNow));
   app.use(createRouter(dependencies));
   app.use(refuseUnknownOperation);
+  app.use(sendRateLimitError);
   app.use(sendError);
   return app;
 };
