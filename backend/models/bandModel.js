@@ -16,6 +16,7 @@ const {
 } = require('./database');
 const { writeBandLocationCounts } = require('./locationModel');
 const { mapPage, readSearchPage } = require('./pagination');
+const { readSample } = require('./sampling');
 const { buildShuffleKey } = require('../utils/shuffleKey');
 
 const BAND_FIELDS = [
@@ -54,7 +55,7 @@ const findBandsById = async (ids, transaction) =>
   (await readDocumentsById(getBands(), ids, transaction)).map(toBand);
 
 /** Returns every band called one of `names`, ignoring case, accents and punctuation. */
-const findBandsByName = async (names) => {
+const findBandsByName = async (names, transaction) => {
   const nameKeys = [...new Set(names.map(normalizeSearchText))];
   const results = await Promise.all(
     chunk(nameKeys, MAX_DISJUNCTION_COUNT).map((keys) =>
@@ -62,6 +63,7 @@ const findBandsByName = async (names) => {
         getBands()
           .select(...BAND_FIELDS)
           .where('nameKey', 'in', keys),
+        transaction,
       ),
     ),
   );
@@ -81,9 +83,18 @@ const listBands = async ({ country, city, searchText, cursor }) => {
   return mapPage(await readSearchPage(query, pageOptions), toBand);
 };
 
+/** Returns up to `sampleSize` bands at random; with `genres`, only those that have one of them. */
+const sampleBands = (sampleSize, genres) => {
+  const query = getBands().select(...BAND_FIELDS);
+  return readSample(
+    genres ? query.where('genres', 'array-contains-any', genres) : query,
+    sampleSize,
+  );
+};
+
 const writeBands = (writer, changes) => {
   writeChanges(writer, getBands(), changes, toStoredFields);
   writeBandLocationCounts(writer, toCountDeltas(changes));
 };
 
-module.exports = { findBand, findBandsById, findBandsByName, listBands, writeBands };
+module.exports = { findBand, findBandsById, findBandsByName, listBands, sampleBands, writeBands };

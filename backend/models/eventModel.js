@@ -8,10 +8,11 @@ const {
 const { MAX_EVENT_DURATION_DAYS } = require('@estruendo/common/limits');
 const { buildSearchPrefixes, normalizeSearchText } = require('@estruendo/common/text');
 const pick = require('lodash/pick');
+const { buildEventKey } = require('../utils/identityKey');
 const { toCountDeltas, writeChanges } = require('./changes');
-const { getCollection, readDocument, readDocumentsById } = require('./database');
+const { getCollection, readDocument, readDocumentsById, readQuery } = require('./database');
 const { writeEventLocationCounts } = require('./locationModel');
-const { readSearchPage } = require('./pagination');
+const { mapPage, readSearchPage } = require('./pagination');
 
 const EVENT_FIELDS = [
   'name',
@@ -39,6 +40,9 @@ const EVENT_FIELDS = [
 // Firestore orders by every field that has a range filter. Always ordering by all four lets one
 // index serve the queries with and without dates.
 const SORT_FIELDS = ['startsAt', 'expiresAt', 'firstDate', 'lastDate'];
+
+// Firestore limits a document to 40,000 index entries, and each prefix is in three indexes.
+const MAX_SEARCH_PREFIX_COUNT = 8000;
 
 const getEvents = () => getCollection('events');
 
@@ -78,7 +82,8 @@ const toStoredFields = (event) => ({
   status: event.status === 'past' ? event.announcedStatus : event.status,
   expiresAt: getEventExpiry(event),
   filterKeys: buildFilterKeys(event),
-  searchPrefixes: buildSearchPrefixes(getSearchTexts(event)),
+  identityKey: buildEventKey(event),
+  searchPrefixes: buildSearchPrefixes(getSearchTexts(event)).slice(0, MAX_SEARCH_PREFIX_COUNT),
 });
 
 const findEvent = async (id, now, transaction) => {
@@ -89,6 +94,14 @@ const findEvent = async (id, now, transaction) => {
 const findEventsById = async (ids, now, transaction) => {
   const documents = await readDocumentsById(getEvents(), ids, transaction);
   return documents.map((document) => toEvent(document, now));
+};
+
+/** Returns the past and upcoming events whose lineup has `bandId`. */
+const findEventsByBand = async (bandId, now) => {
+  const query = getEvents()
+    .select(...EVENT_FIELDS)
+    .where('bandIds', 'array-contains', bandId);
+  return (await readQuery(query)).map((document) => toEvent(document, now));
 };
 
 const buildUpcomingQuery = ({ startDate, endDate }, now) => {
@@ -119,6 +132,30 @@ const listUpcomingEvents = async ({ cursor, pageSize, searchText, ...filters }, 
   return { ...page, items: items.map((document) => toEvent(document, now)) };
 };
 
+const hasUpcomingEvent = async (bandId, now, transaction) => {
+  let query = buildUpcomingQuery({}, now).where(
+    'filterKeys',
+    'array-contains',
+    buildFilterKey({ bandId }),
+  );
+  for (const field of SORT_FIELDS) {
+    query = query.orderBy(field);
+  }
+  return (await readQuery(query.limit(1), transaction)).length > 0;
+};
+
+/** Lists past and upcoming events, the latest first. `status` filters by the announced status. */
+const listAllEvents = async ({ status, ...pageOptions }, now) => {
+  const query = getEvents().select(...EVENT_FIELDS);
+  const page = await readSearchPage(status ? query.where('status', '==', status) : query, {
+    ...pageOptions,
+    sortFields: ['startsAt'],
+    direction: 'desc',
+    getSearchTexts,
+  });
+  return mapPage(page, (document) => toEvent(document, now));
+};
+
 const writeEvents = (writer, changes) => {
   writeChanges(writer, getEvents(), changes, toStoredFields);
   writeEventLocationCounts(
@@ -127,4 +164,12 @@ const writeEvents = (writer, changes) => {
   );
 };
 
-module.exports = { findEvent, findEventsById, listUpcomingEvents, writeEvents };
+module.exports = {
+  findEvent,
+  findEventsById,
+  findEventsByBand,
+  listUpcomingEvents,
+  hasUpcomingEvent,
+  listAllEvents,
+  writeEvents,
+};

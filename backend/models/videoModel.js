@@ -1,7 +1,7 @@
 const { buildSearchPrefixes } = require('@estruendo/common/text');
 const pick = require('lodash/pick');
 const { writeChanges } = require('./changes');
-const { getCollection, readDocumentsById } = require('./database');
+const { getCollection, readDocumentsById, readQuery } = require('./database');
 const { readSearchPage } = require('./pagination');
 
 const VIDEO_FIELDS = [
@@ -29,6 +29,13 @@ const toStoredFields = (video) => ({
 const findVideosById = async (ids, transaction) =>
   (await readDocumentsById(getVideos(), ids, transaction)).map(toVideo);
 
+const findVideosByBand = (bandId) =>
+  readQuery(
+    getVideos()
+      .select(...VIDEO_FIELDS)
+      .where('bandId', '==', bandId),
+  );
+
 /** Lists videos, newest first. */
 const listVideos = ({ bandId, searchText, cursor, pageSize }) => {
   const query = getVideos().select(...VIDEO_FIELDS);
@@ -44,4 +51,4 @@ const listVideos = ({ bandId, searchText, cursor, pageSize }) => {
 
 const writeVideos = (writer, changes) => writeChanges(writer, getVideos(), changes, toStoredFields);
 
-module.exports = { findVideosById, listVideos, writeVideos };
+module.exports = { findVideosById, findVideosByBand, listVideos, writeVideos };

@@ -47,4 +47,13 @@ const buildVideo = (input, band, now) => ({
   updatedAt: now.toISOString(),
 });
 
-module.exports = { buildLineup, buildBand, buildEvent, buildVideo };
+const buildReleaseAlert = (input, band, now) => ({
+  createdBy: null,
+  ...input,
+  bandId: band.id,
+  bandName: band.name,
+  bandImageUrl: band.imageUrl,
+  updatedAt: now.toISOString(),
+});
+
+module.exports = { buildLineup, buildBand, buildEvent, buildVideo, buildReleaseAlert };

@@ -1,3 +1,4 @@
+const { parseYouTubeVideoId } = require('../youtube');
 const {
   allowNull,
   buildObjectSchema,
@@ -23,4 +24,8 @@ const videoSchema = buildObjectSchema(
   ['id', 'videoId', 'title'],
 );
 
-module.exports = { MAX_VIDEO_TITLE_LENGTH, MAX_CHANNEL_LENGTH, videoSchema };
+/** Returns the YouTube id in the `videoId` input, or null if it has none. */
+const parseVideoIdOrUrl = (value) =>
+  /^[\w-]{11}$/.test(value) ? value : parseYouTubeVideoId(value);
+
+module.exports = { MAX_VIDEO_TITLE_LENGTH, MAX_CHANNEL_LENGTH, videoSchema, parseVideoIdOrUrl };
