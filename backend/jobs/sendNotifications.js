@@ -19,7 +19,7 @@ const mergeAudiences = (announcements) => ({
 
 /**
  * Notifies the recipients of `notificationJobs/{jobId}`, then deletes the job. After a failure it
- * resumes at the page that failed; the gateway drops the repeats of that page by their `id`.
+ * resumes at the page that failed; a notification's id is `jobId`, so the gateway drops repeats.
  */
 const sendNotifications = async (jobId, { pushGateway }) => {
   const job = await findNotificationJob(jobId);
@@ -28,7 +28,7 @@ const sendNotifications = async (jobId, { pushGateway }) => {
   }
   const announcements = await findAnnouncements(jobId);
   const announcementsByKey = indexAnnouncements(announcements);
-  const jobFields = { id: job.notificationId, createdAt: job.createdAt };
+  const jobFields = { id: jobId, createdAt: job.createdAt };
 
   let recipientCount = 0;
   for await (const page of readRecipientPages(mergeAudiences(announcements), job.lastUserId)) {

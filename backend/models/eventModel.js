@@ -165,6 +165,10 @@ const writeEvents = (writer, changes) => {
 };
 
 module.exports = {
+  SORT_FIELDS,
+  buildFilterKey,
+  buildUpcomingQuery,
+  toEvent,
   findEvent,
   findEventsById,
   findEventsByBand,

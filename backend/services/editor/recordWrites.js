@@ -7,7 +7,6 @@
 // - assertDeletable(record, transaction, now)
 // - buildAnnouncement(change): what members are told of the change, or null
 // - updateCopies(id, now): runs after each save or deletion, also one that changed nothing
-const { randomUUID } = require('node:crypto');
 const chunk = require('lodash/chunk');
 const differenceBy = require('lodash/differenceBy');
 const isEqual = require('lodash/isEqual');
@@ -15,9 +14,9 @@ const omit = require('lodash/omit');
 const { toCreations } = require('../../models/changes');
 const { runTransaction } = require('../../models/database');
 const {
-  findNotificationJob,
-  writeAnnouncements,
+  announcePendingRecords,
   writeNotificationJob,
+  writePendingAnnouncements,
 } = require('../../models/notificationJobModel');
 const { ApiError, createInputError, createNotFoundError } = require('../../utils/ApiError');
 
@@ -48,9 +47,7 @@ const writeChange = (transaction, recordType, change, now) => {
   recordType.write(transaction, [change]);
   const announcements = buildAnnouncements(recordType, [change]);
   if (announcements.length > 0) {
-    const jobId = randomUUID();
-    writeAnnouncements(transaction, jobId, announcements, now);
-    writeNotificationJob(transaction, jobId, now);
+    writeNotificationJob(transaction, announcements, now);
   }
 };
 
@@ -92,38 +89,29 @@ const deleteRecord = async (recordType, id, now) => {
   await recordType.updateCopies?.(id, now);
 };
 
-const createChunk = (recordType, records, { jobId, now, isLastChunk }) =>
-  runTransaction(async (transaction) => {
-    const ids = records.map((record) => record.id);
-    const existingRecords = await recordType.findById(ids, transaction, now);
-    const shouldStartJob =
-      isLastChunk &&
-      recordType.buildAnnouncement &&
-      !(await findNotificationJob(jobId, transaction));
+const getIds = (records) => records.map((record) => record.id);
 
+const createChunk = (recordType, records, now) =>
+  runTransaction(async (transaction) => {
+    const existingRecords = await recordType.findById(getIds(records), transaction, now);
     const changes = toCreations(differenceBy(records, existingRecords, 'id'));
     if (changes.length > 0) {
       recordType.write(transaction, changes);
-      writeAnnouncements(transaction, jobId, buildAnnouncements(recordType, changes), now);
-    }
-    if (shouldStartJob) {
-      writeNotificationJob(transaction, jobId, now);
+      writePendingAnnouncements(transaction, buildAnnouncements(recordType, changes), now);
     }
     return changes.length;
   });
 
 /**
- * Stores the prepared `records` whose ids are unused, and returns their count. The last commit
- * starts one notification job for them all, which also covers the records that an interrupted call
- * with the same `jobId` stored.
+ * Stores the prepared `records` whose ids are unused, and returns their count. One notification job
+ * then covers them all, and also those of `records` that an interrupted call stored.
  */
-const createRecords = async (recordType, records, { jobId, now }) => {
-  const recordChunks = chunk(records, RECORDS_PER_COMMIT);
+const createRecords = async (recordType, records, { now }) => {
   let createdCount = 0;
-  for (const recordChunk of recordChunks) {
-    const isLastChunk = recordChunk === recordChunks.at(-1);
-    createdCount += await createChunk(recordType, recordChunk, { jobId, now, isLastChunk });
+  for (const recordChunk of chunk(records, RECORDS_PER_COMMIT)) {
+    createdCount += await createChunk(recordType, recordChunk, now);
   }
+  await announcePendingRecords(getIds(records), now);
   return createdCount;
 };
 

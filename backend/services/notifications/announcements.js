@@ -1,5 +1,5 @@
-// An announcement is `{ id, audience, content }`: who hears of one record's change, and the part of
-// the notification that they all share. `audience` has:
+// An announcement is `{ recordId, audience, content }`: who is notified of a record's change, and
+// the part of the notification that they share. `audience` has:
 // - toggle: the User field that enables notifications about favourites
 // - bands and eventId: the favourites concerned; a band `isAdded` if it just joined the lineup
 // - location: `{ country, city, genres }` for city alerts, or null
@@ -51,7 +51,7 @@ const buildEventAnnouncement = ({ before, after }) => {
     event.status === 'scheduled' && (!before || classification.changedFields.includes('city'));
 
   return {
-    id: event.id,
+    recordId: event.id,
     audience: {
       toggle: 'notifyConcerts',
       eventId: before ? event.id : null,
@@ -81,7 +81,7 @@ const buildReleaseAnnouncement = ({ before, after }) => {
     return null;
   }
   return {
-    id: after.id,
+    recordId: after.id,
     audience: {
       toggle: 'notifyReleases',
       eventId: null,

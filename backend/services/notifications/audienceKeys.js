@@ -1,10 +1,11 @@
 // An audience key names what links a member to an announcement: the `targetKey` of a favourite, or
 // the member's city.
 const { normalizeSearchText } = require('@estruendo/common/text');
+const { buildTargetKey } = require('../../models/favouriteModel');
 
-const toBandKey = (bandId) => `band_${bandId}`;
+const toBandKey = (targetId) => buildTargetKey({ targetType: 'band', targetId });
 
-const toEventKey = (eventId) => `event_${eventId}`;
+const toEventKey = (targetId) => buildTargetKey({ targetType: 'event', targetId });
 
 const toLocationKey = ({ country, city }) => `city_${country}_${normalizeSearchText(city)}`;
 
