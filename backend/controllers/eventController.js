@@ -1,10 +1,15 @@
 const { findEvent, listUpcomingEvents } = require('../models/eventModel');
 const { listEventLocationCounts } = require('../models/locationModel');
+const { listFavouriteEvents } = require('../services/favourites');
 const { groupLocations } = require('../services/locationFilters');
 const { createNotFoundError } = require('../utils/ApiError');
 
 const listEvents = async (request, response) => {
-  response.json(await listUpcomingEvents(request.input, request.now));
+  const { favouritesOnly, ...filters } = request.input;
+  const page = favouritesOnly
+    ? await listFavouriteEvents(request.user.id, filters, request.now)
+    : await listUpcomingEvents(filters, request.now);
+  response.json(page);
 };
 
 const getEvent = async (request, response) => {

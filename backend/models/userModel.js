@@ -1,6 +1,7 @@
 const { normalizeSearchText } = require('@estruendo/common/text');
+const { GrpcStatus } = require('firebase-admin/firestore');
 const omit = require('lodash/omit');
-const { getCollection, readDocument } = require('./database');
+const { commitBatch, getCollection, readDocument } = require('./database');
 
 const getUserReference = (userId) => getCollection('users').doc(userId);
 
@@ -29,7 +30,36 @@ const buildNewUser = ({ authId, email, now }) => ({
   createdAt: now.toISOString(),
 });
 
-const writeUser = (writer, { id, ...user }) =>
-  writer.set(getUserReference(id), { ...user, cityKey: normalizeSearchText(user.city ?? '') });
+const buildCityKey = (city) => normalizeSearchText(city ?? '');
 
-module.exports = { findUser, buildNewUser, writeUser };
+const writeUser = (writer, { id, ...user }) =>
+  writer.set(getUserReference(id), { ...user, cityKey: buildCityKey(user.city) });
+
+/** Writes only the fields in `changes`. The commit fails if the User does not exist. */
+const writeUserChanges = (writer, userId, changes) =>
+  writer.update(getUserReference(userId), {
+    ...changes,
+    ...('city' in changes && { cityKey: buildCityKey(changes.city) }),
+  });
+
+/** Returns false, having written nothing, if the User does not exist. */
+const updateUser = async (userId, changes) => {
+  try {
+    await commitBatch((batch) => writeUserChanges(batch, userId, changes));
+    return true;
+  } catch (error) {
+    if (error.code === GrpcStatus.NOT_FOUND) {
+      return false;
+    }
+    throw error;
+  }
+};
+
+module.exports = {
+  getUserReference,
+  findUser,
+  buildNewUser,
+  writeUser,
+  writeUserChanges,
+  updateUser,
+};

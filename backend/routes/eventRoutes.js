@@ -19,10 +19,17 @@ const listEventsSchema = buildObjectSchema({
   bandId: idSchema,
   startDate: dateSchema,
   endDate: dateSchema,
+  favouritesOnly: { type: 'boolean' },
 });
 
 module.exports = [
-  { name: 'listEvents', access: 'guest', schema: listEventsSchema, controller: listEvents },
+  {
+    name: 'listEvents',
+    access: 'guest',
+    requiresMember: (request) => request.query.favouritesOnly === 'true',
+    schema: listEventsSchema,
+    controller: listEvents,
+  },
   { name: 'getEvent', access: 'guest', schema: idInputSchema, controller: getEvent },
   {
     name: 'getEventFilters',

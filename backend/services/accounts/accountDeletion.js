@@ -1,0 +1,33 @@
+const logger = require('firebase-functions/logger');
+const { deleteAccountDocuments } = require('../../models/accountDataModel');
+const { replaceUserWithDeletionMarker } = require('../../models/accountDeletionModel');
+const { deleteAuthAccount } = require('../../models/authAccountModel');
+const { deleteRateLimitWindows } = require('../../models/rateLimitModel');
+const { deleteSignInCode } = require('../../models/signInCodeModel');
+const { createKeyedHash } = require('../../utils/keyedHash');
+
+/** Deletes all that `userId` identifies, and returns whether it found a document. Idempotent. */
+const purgeAccount = async (userId, hashKey) => {
+  await deleteAuthAccount(userId);
+  const [hasFoundDocuments, windowCount] = await Promise.all([
+    deleteAccountDocuments(userId),
+    deleteRateLimitWindows(createKeyedHash(userId, hashKey)),
+  ]);
+  return hasFoundDocuments || windowCount > 0;
+};
+
+const startAccountDeletion = async (user, { now, hashKey }) => {
+  // Deleted first, so that the marker needs no trace of the address.
+  const emailHash = createKeyedHash(user.email, hashKey);
+  await Promise.all([deleteSignInCode(emailHash), deleteRateLimitWindows(emailHash)]);
+
+  await replaceUserWithDeletionMarker(user.id, now);
+  try {
+    await purgeAccount(user.id, hashKey);
+  } catch (error) {
+    // Access has ended and finishAccountDeletions repeats the purge, so the request succeeded.
+    logger.error('Account purge interrupted', { stack: error.stack });
+  }
+};
+
+module.exports = { purgeAccount, startAccountDeletion };

@@ -1,0 +1,65 @@
+const { ACHIEVEMENT_FAVOURITE_COUNT } = require('@estruendo/common/achievements');
+const { compareEvents } = require('@estruendo/common/events');
+const { MAX_FAVOURITE_COUNT } = require('@estruendo/common/schemas/favourite');
+const { buildSortKey } = require('@estruendo/common/text');
+const sortBy = require('lodash/sortBy');
+const { findBand, findBandsById } = require('../models/bandModel');
+const { findEvent, findEventsById } = require('../models/eventModel');
+const { listUpcomingEventsByTargets } = require('../models/favouriteEventModel');
+const {
+  countFavourites,
+  createFavourite,
+  deleteFavourite,
+  listFavouriteTargetIds,
+} = require('../models/favouriteModel');
+const { ApiError, createNotFoundError } = require('../utils/ApiError');
+const { grantAchievements } = require('./achievements');
+
+const assertTargetExists = async ({ targetType, targetId }, now) => {
+  const record = await (targetType === 'band' ? findBand(targetId) : findEvent(targetId, now));
+  if (!record) {
+    throw createNotFoundError(targetType, targetId);
+  }
+};
+
+/** Returns the Achievements that the favourite earned. */
+const addFavourite = async (userId, target, now) => {
+  await assertTargetExists(target, now);
+  // Counting after the write keeps the limit and the achievement exact for concurrent requests.
+  const isCreated = await createFavourite(userId, target, now);
+  const favouriteCount = await countFavourites(userId);
+  if (isCreated && favouriteCount > MAX_FAVOURITE_COUNT) {
+    await deleteFavourite(userId, target);
+    const message = `A member can have at most ${MAX_FAVOURITE_COUNT} favourites`;
+    throw new ApiError(409, 'favouriteLimitReached', message);
+  }
+  const kinds = favouriteCount >= ACHIEVEMENT_FAVOURITE_COUNT ? ['tenFavourites'] : [];
+  return grantAchievements(userId, kinds, now);
+};
+
+const listTargetIds = async (userId) => {
+  const [bandIds, eventIds] = await Promise.all([
+    listFavouriteTargetIds(userId, 'band'),
+    listFavouriteTargetIds(userId, 'event'),
+  ]);
+  return { bandIds, eventIds };
+};
+
+/** Returns the favourite `{ bands, events }` that still exist, past events included. */
+const listFavouriteTargets = async (userId, now) => {
+  const { bandIds, eventIds } = await listTargetIds(userId);
+  const [bands, events] = await Promise.all([
+    findBandsById(bandIds),
+    findEventsById(eventIds, now),
+  ]);
+  return {
+    bands: sortBy(bands, (band) => buildSortKey(band.name)),
+    events: events.sort(compareEvents),
+  };
+};
+
+/** Returns a page of the upcoming events that are favourites or have a favourite band. */
+const listFavouriteEvents = async (userId, filters, now) =>
+  listUpcomingEventsByTargets(await listTargetIds(userId), filters, now);
+
+module.exports = { addFavourite, listFavouriteTargets, listFavouriteEvents };
