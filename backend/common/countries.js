@@ -3,6 +3,11 @@ const NAMES_BY_LANGUAGE = {
   en: require('i18n-iso-countries/langs/en.json').countries,
 };
 
+// The countries whose shortest alias is inaccurate or ambiguous.
+const PREFERRED_NAMES_BY_LANGUAGE = {
+  en: { CD: 'Democratic Republic of the Congo', GB: 'United Kingdom' },
+};
+
 const COUNTRIES = Object.keys(NAMES_BY_LANGUAGE.es);
 
 /** Returns every known name of an ISO 3166 alpha-2 `country`, abbreviations included. */
@@ -10,6 +15,7 @@ const getCountryAliases = (country, language) => [NAMES_BY_LANGUAGE[language][co
 
 /** Returns the shortest name that is not an abbreviation: "United States", not "USA". */
 const getCountryName = (country, language) =>
+  PREFERRED_NAMES_BY_LANGUAGE[language]?.[country] ??
   getCountryAliases(country, language)
     .filter((name) => name !== name.toUpperCase())
     .sort((first, second) => first.length - second.length)[0];

@@ -2,8 +2,11 @@ const deburr = require('lodash/deburr');
 
 const MAX_PREFIX_LENGTH = 24;
 
-const splitWords = (text) =>
-  deburr(text.normalize('NFKD').toLowerCase()).match(/[\p{L}\p{N}]+/gu) ?? [];
+// A Greek prefix typed in capitals would otherwise end in the word-final sigma.
+const foldText = (text) =>
+  deburr(text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase()).replace(/ς/g, 'σ');
+
+const splitWords = (text) => foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 /** Removes case, accents, punctuation and spaces: "AC/DC" and "ac dc" both give "acdc". */
 const normalizeSearchText = (text) => splitWords(text).join('');
