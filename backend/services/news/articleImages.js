@@ -1,7 +1,7 @@
 // An image is `{ url, width, height }`; the dimensions are optional.
 const { buildYouTubeThumbnailUrl } = require('@estruendo/common/youtube');
 
-const MAX_ICON_SIZE = 32;
+const MAX_ICON_SIZE = 48;
 const MAX_THUMBNAIL_WIDTH = 150;
 
 const EMOJI_URL_PATTERN = /\/(?:emoji|emoji\.php|twemoji|smilies|wpcom-smileys)\//;

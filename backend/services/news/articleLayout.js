@@ -34,7 +34,9 @@ const buildBlocks = (nodes) => groupFragments(convertNodes(nodes));
 /** Wraps only the text inside the element, so an inline tag never holds a block or an image. */
 const convertInline = ({ name, children }, attributes) =>
   mergeInlineFragments(convertNodes(children)).map((fragment) =>
-    isInline(fragment) && fragment.trim() ? buildElement(name, fragment, attributes) : fragment,
+    isInline(fragment)
+      ? fragment.replace(/\S(?:.*\S)?/, (html) => buildElement(name, html, attributes))
+      : fragment,
   );
 
 const convertLink = (node) =>

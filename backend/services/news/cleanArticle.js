@@ -58,8 +58,8 @@ const isProse = ({ tag, innerHtml }) =>
   ['p', 'blockquote', 'ul', 'ol'].includes(tag) && !isOnlyLink(innerHtml);
 
 /**
- * Returns `{ imageUrl, bodyHtml, proseText }` for a post's `html`. `proseText` omits headings,
- * captions and players. `mediaImages` are the feed's own candidates for `imageUrl`.
+ * Returns `{ imageUrl, bodyHtml, paragraphs }` for a post's `html`. `paragraphs` are its texts
+ * without headings, captions or players. `mediaImages` are the feed's candidates for `imageUrl`.
  */
 const cleanArticle = (html, baseUrl, mediaImages = []) => {
   const document = parseDocument(sanitizeArticle(markLineBreaks(html), baseUrl));
@@ -75,7 +75,7 @@ const cleanArticle = (html, baseUrl, mediaImages = []) => {
   return {
     imageUrl,
     bodyHtml: serializeBlocks(blocks),
-    proseText: extractText(serializeBlocks(blocks.filter(isProse))),
+    paragraphs: blocks.filter(isProse).map(({ innerHtml }) => extractText(innerHtml)),
   };
 };
 

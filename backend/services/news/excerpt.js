@@ -13,11 +13,15 @@ const TRAILING_READ_MORE_PATTERN = new RegExp(
 );
 const TRAILING_ELLIPSIS_PATTERN = /[\s,.:;]{0,3}[[(]?(?:…|\.{3})[\])]?$/;
 
-// A full stop after an initial ("J. Rivas") or before a lower-case word does not end a sentence.
+// A full stop ends no sentence after an initial, a title or a track number, or before lower case.
+const ABBREVIATION_PATTERN = /[ ."“](?:\p{Lu}|\d{1,2}|Dra?|Mrs?|Sra?|St|Vol|feat|vs)/u;
 const SENTENCES_PATTERN = new RegExp(
-  `^.{${MIN_EXCERPT_LENGTH},${MAX_EXCERPT_LENGTH - 2}}(?<![ .]\\p{Lu})[.!?]["”»)]?(?= [^\\p{Ll}\\d])`,
+  `^.{${MIN_EXCERPT_LENGTH},${MAX_EXCERPT_LENGTH - 2}}(?<!${ABBREVIATION_PATTERN.source})` +
+    '[.!?]["”»)]?(?= [^\\p{Ll}\\d])',
   'u',
 );
+
+const endsSentence = (text) => /[.!?…]["”»)\]]?$/.test(text);
 
 const removeBoilerplate = (text) =>
   text
@@ -26,10 +30,17 @@ const removeBoilerplate = (text) =>
     .trim()
     .replace(TRAILING_ELLIPSIS_PATTERN, '…');
 
+/** Skips a leading byline, epigraph or track list when full sentences follow it. */
+const joinParagraphs = (paragraphs) => {
+  const texts = paragraphs.map(removeBoilerplate).filter(Boolean);
+  return texts.slice(Math.max(texts.findIndex(endsSentence), 0)).join(' ');
+};
+
 /** Returns the opening sentences of the summary, or of the body if the blog cut the summary. */
-const buildExcerpt = (summaryText, bodyText) => {
-  const summary = removeBoilerplate(summaryText);
-  const text = summary && !summary.endsWith('…') ? summary : removeBoilerplate(bodyText) || summary;
+const buildExcerpt = (summaryParagraphs, bodyParagraphs) => {
+  const summary = joinParagraphs(summaryParagraphs);
+  const text =
+    summary && !summary.endsWith('…') ? summary : joinParagraphs(bodyParagraphs) || summary;
   if (text.length <= MAX_EXCERPT_LENGTH) {
     return text;
   }

@@ -1,7 +1,6 @@
 // Maps RSS 2.0, RSS 1.0 and Atom to one entry shape. The values are still as the blog wrote them.
 const { parseFeed } = require('feedsmith');
 const { FeedError } = require('../../utils/FeedError');
-const { escapeText } = require('./htmlText');
 const { resolveUrl } = require('./urls');
 
 const IMAGE_EXTENSION_PATTERN = /\.(?:avif|gif|jpe?g|png|webp)(?:\?|$)/i;
@@ -29,14 +28,17 @@ const toRssEntry = (item, baseUrl) => ({
   mediaImages: getMediaImages(item.media, item.enclosures),
 });
 
-const getAtomHtml = (text) => (text?.type === 'text' ? escapeText(text.value ?? '') : text?.value);
+// Blogger leaves HTML entities in its plain-text summaries, so `&` is not escaped.
+const convertPlainText = (text = '') => text.replaceAll('<', '&lt;');
+
+const getAtomHtml = (text) => (text?.type === 'text' ? convertPlainText(text.value) : text?.value);
 
 const toAtomEntry = (entry, feedBaseUrl) => {
   const baseUrl = resolveUrl(entry.xml?.base, feedBaseUrl) ?? feedBaseUrl;
   const getLinks = (relation) =>
     (entry.links ?? []).filter(({ rel = 'alternate' }) => rel === relation);
   const enclosures = getLinks('enclosure').map(({ href, type }) => ({ url: href, type }));
-  const mediaDescription = entry.media?.groups?.[0].description?.value ?? '';
+  const mediaDescription = entry.media?.groups?.[0].description?.value;
   return {
     guid: entry.id,
     link: resolveUrl(getLinks('alternate')[0]?.href, baseUrl),
@@ -44,7 +46,7 @@ const toAtomEntry = (entry, feedBaseUrl) => {
     dateText: entry.published ?? entry.updated,
     contentHtml: getAtomHtml(entry.content),
     contentBaseUrl: resolveUrl(entry.content?.xml?.base, baseUrl),
-    summaryHtml: getAtomHtml(entry.summary) ?? escapeText(mediaDescription),
+    summaryHtml: getAtomHtml(entry.summary) ?? convertPlainText(mediaDescription),
     categories: (entry.categories ?? []).map(({ label, term }) => label ?? term),
     mediaImages: getMediaImages(entry.media, enclosures),
   };

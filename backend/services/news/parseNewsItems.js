@@ -41,7 +41,7 @@ const buildNewsItem = (entry, feed, now) => {
   const bodyText = extractText(bodyHtml);
   const title =
     truncateText(parseLabel(entry.titleHtml), MAX_TITLE_LENGTH) ||
-    truncateText(content.proseText || bodyText, MAX_DERIVED_TITLE_LENGTH) ||
+    truncateText(content.paragraphs[0] ?? bodyText, MAX_DERIVED_TITLE_LENGTH) ||
     (imageUrl && feed.title);
   if (!title) {
     throw new Error('it has no title, text or image');
@@ -53,7 +53,7 @@ const buildNewsItem = (entry, feed, now) => {
     link,
     publishedAt: getPublishedAt(parseFeedDate(entry.dateText), now.toISOString()),
     imageUrl,
-    excerpt: buildExcerpt(summary.proseText, content.proseText),
+    excerpt: buildExcerpt(summary.paragraphs, content.paragraphs),
     bodyHtml,
     categories: cleanCategories(entry.categories),
     readingMinutes: Math.max(1, Math.round(bodyText.split(' ').length / WORDS_PER_MINUTE)),
