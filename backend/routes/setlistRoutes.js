@@ -1,1 +1,15 @@
-module.exports = [];
+const { idInputSchema, pageInputSchema } = require('@estruendo/common/schemas/fields');
+const { setlistSchema } = require('@estruendo/common/schemas/setlist');
+const { deleteSetlist, listSetlists, saveSetlist } = require('../controllers/setlistController');
+
+module.exports = [
+  {
+    name: 'saveSetlist',
+    access: 'member',
+    schema: setlistSchema,
+    readOnlyFields: ['userId', 'createdAt', 'updatedAt', 'newAchievements'],
+    controller: saveSetlist,
+  },
+  { name: 'listSetlists', access: 'member', schema: pageInputSchema, controller: listSetlists },
+  { name: 'deleteSetlist', access: 'member', schema: idInputSchema, controller: deleteSetlist },
+];

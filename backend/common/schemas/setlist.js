@@ -1,3 +1,4 @@
+const { MAX_BAND_NAME_LENGTH } = require('./band');
 const { allowNull, buildObjectSchema, buildTextSchema, idSchema } = require('./fields');
 
 const SETLIST_MOODS = ['classic', 'deepCuts', 'mixed'];
@@ -15,7 +16,7 @@ const setlistSchema = buildObjectSchema(
     id: idSchema,
     bandId: idSchema,
     // Used only if the band was deleted while the save waited in the phone's queue.
-    bandName: allowNull(buildTextSchema(1, 200)),
+    bandName: allowNull(buildTextSchema(1, MAX_BAND_NAME_LENGTH)),
     title: buildTextSchema(1, MAX_SETLIST_TITLE_LENGTH),
     mood: setlistMoodSchema,
     songs: { type: 'array', items: songSchema, minItems: MIN_SONG_COUNT, maxItems: MAX_SONG_COUNT },
