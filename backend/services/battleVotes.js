@@ -28,7 +28,7 @@ const assertBelowDailyLimit = async ({ userId, date }) => {
   const votedPairIds = await findVotedPairIds(userId, date);
   if (votedPairIds.length >= MAX_DAILY_VOTE_COUNT) {
     const message = `A member can vote at most ${MAX_DAILY_VOTE_COUNT} times on one date`;
-    throw new ApiError(409, 'limitReached', message);
+    throw new ApiError(409, 'voteLimitReached', message);
   }
 };
 

@@ -10,7 +10,7 @@ const storeTestResult = (userId, input, now) =>
     const storedResult = await findTestResult(userId, input.id, transaction);
     if (!storedResult && (await countTestResults(userId, transaction)) >= MAX_TEST_RESULT_COUNT) {
       const message = `A member can store at most ${MAX_TEST_RESULT_COUNT} test results`;
-      throw new ApiError(409, 'limitReached', message);
+      throw new ApiError(409, 'testResultLimitReached', message);
     }
     const result = {
       ...input,

@@ -53,5 +53,6 @@ module.exports = {
   MAX_OPTION_LENGTH,
   MAX_EXPLANATION_LENGTH,
   triviaQuestionSchema,
+  normalizeOption,
   findRepeatedOptionErrors,
 };

@@ -159,6 +159,12 @@ test('a future finishedAt counts as now', async () => {
   assert.deepEqual([round.finishedAt, round.date], ['2027-01-08T12:00:00.000Z', '2027-01-08']);
 });
 
+test('a finishedAt in the year 0 leaves the current streak unchanged', async () => {
+  const rounds = await submitRoundsAt(['2027-01-08T10:00:00Z', '0000-01-01T00:00:00+14:00']);
+
+  assert.deepEqual([rounds[1].triviaStreak, rounds[1].lastTriviaDate], [1, '2027-01-08']);
+});
+
 test('the round that completes five consecutive dates grants triviaStreak5, in any order', async () => {
   const rounds = await submitRoundsAt([8, 4, 7, 5, 6].map((day) => `2027-01-0${day}T10:00:00Z`));
 

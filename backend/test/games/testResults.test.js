@@ -88,6 +88,6 @@ test('with 100 stored results, saveTestResult refuses a new one and accepts a re
 
   const { status, body } = await sendResult({ id: 'new' });
 
-  assert.deepEqual([status, body.error.code], [409, 'limitReached']);
+  assert.deepEqual([status, body.error.code], [409, 'testResultLimitReached']);
   assert.equal((await sendResult()).status, 200);
 });

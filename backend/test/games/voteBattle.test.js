@@ -122,5 +122,5 @@ test('voteBattle returns 409 for vote 501 of a date', async () => {
 
   const { status, body } = await sendVote();
 
-  assert.deepEqual([status, body.error.code], [409, 'limitReached']);
+  assert.deepEqual([status, body.error.code], [409, 'voteLimitReached']);
 });
