@@ -1,1 +1,23 @@
-module.exports = [];
+const { IMPORT_RECORD_TYPES } = require('@estruendo/common/importColumns');
+const { buildObjectSchema } = require('@estruendo/common/schemas/fields');
+const { importRecords } = require('../controllers/importController');
+
+const importRecordsSchema = buildObjectSchema(
+  {
+    recordType: { type: 'string', enum: IMPORT_RECORD_TYPES },
+    fileBase64: { type: 'string', pattern: '^[A-Za-z0-9+/=\\r\\n]*$' },
+    isDryRun: { type: 'boolean', default: false },
+  },
+  ['recordType', 'fileBase64'],
+);
+
+module.exports = [
+  {
+    name: 'importRecords',
+    access: 'editor',
+    schema: importRecordsSchema,
+    // decodeFile applies the size limit, with an error code that tells the editor what to do.
+    maxBodyBytes: Infinity,
+    controller: importRecords,
+  },
+];

@@ -8,6 +8,7 @@ const buildIdentityKey = (texts) =>
 const buildEventKey = ({ name, venue, city, startsAt }) =>
   buildIdentityKey([name, venue, city, new Date(startsAt).toISOString()]);
 
+// The answer is part of the key: "Which of these bands is Spanish?" can be several questions.
 const buildTriviaQuestionKey = ({ text, options, correctIndex }) =>
   buildIdentityKey([text, options[correctIndex]]);
 
