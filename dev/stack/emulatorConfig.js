@@ -22,13 +22,13 @@ const buildFirebaseConfig = async (directory, ports, listenHost) => {
   ]);
   const source = path.relative(directory, getRootPath(devConfig.functions.source));
   return {
-    functions: ports.functions && { ...devConfig.functions, source },
+    functions: { ...devConfig.functions, source },
     firestore: mapValues(devConfig.firestore, (filePath) => getRootPath(filePath)),
     emulators: {
       ...devConfig.emulators,
       ...mapValues(internalPorts, (port) => ({ host: LOOPBACK_HOST, port })),
       auth: { host: listenHost, port: ports.auth },
-      functions: ports.functions && { host: listenHost, port: ports.functions },
+      functions: { host: listenHost, port: ports.functions },
       // The app never opens Firestore, so it stays on loopback even for a phone.
       firestore: { host: LOOPBACK_HOST, port: ports.firestore, websocketPort: websocket },
     },

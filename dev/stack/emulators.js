@@ -14,9 +14,10 @@ const { assertEmulatorsAreInstalled } = require('./prerequisites');
 const ROUTINE_LINE_PATTERNS = [
   /^\s*$/,
   /^[┌│├└]/,
-  /^[i✔+] {2}(\w+: |Automatically exporting|Found running|Exporting data|Creating export|Export complete)/,
-  /Emulator Hub|Other reserved ports|Issues\? Report them/,
-  /Java version < 21|requested "node" version|not currently authenticated/,
+  /^[i✔+] {2}(\S+: |Automatically exporting|Found running|Exporting data|Creating export|Export complete)/,
+  /Functions emulator in debug mode|Debugger listening|docs\/inspector|Starting inspector/,
+  /Emulator (Hub|UI)|Other reserved ports|Issues\? Report them/,
+  /Java version < 21|requested "node" version|not currently authenticated|override detected/,
   /outdated version of firebase-functions|breaking changes when you upgrade/,
   /exited upon receiving signal: SIGINT/,
   /"severity":"(DEBUG|INFO)"/,
@@ -58,20 +59,32 @@ const buildEmulatorEnvironment = (ports) => ({
 /**
  * Starts Auth, Firestore and, if `ports.functions` is set, Functions, until the command exits, and
  * points this process and its subprocesses at them. `dataDirectory` keeps the data between runs.
+ * With `ports.inspector`, one worker process runs every function, one call at a time.
  */
 const startEmulators = async ({ ports, listenHost = LOOPBACK_HOST, dataDirectory }) => {
   assertEmulatorsAreInstalled();
+  console.error('Starting the Firebase emulators…');
   Object.assign(process.env, buildEmulatorEnvironment(ports));
   const directory = createDirectoryUntilExit(getOutputPath('emulators-'));
   // Not in .output: it holds Unix sockets, whose paths are limited to about 100 bytes.
   const temporaryDirectory = createDirectoryUntilExit(path.join(os.tmpdir(), 'estruendo-'));
   const env = await configureFirebaseCli({ directory, temporaryDirectory, ports, listenHost });
+  const emulatorNames = ['auth', 'firestore', 'functions'].filter((name) => ports[name]);
   const dataArguments = dataDirectory ? ['--import', dataDirectory, '--export-on-exit'] : [];
+  const inspectArguments = ports.inspector ? ['--inspect-functions', String(ports.inspector)] : [];
 
   // A second signal makes the CLI exit without exporting, so it is detached from the terminal's.
   const subprocess = execa(
     'firebase',
-    ['emulators:start', '--project', PROJECT_ID, ...dataArguments],
+    [
+      'emulators:start',
+      '--project',
+      PROJECT_ID,
+      '--only',
+      emulatorNames.join(),
+      ...dataArguments,
+      ...inspectArguments,
+    ],
     {
       cwd: directory,
       env,
@@ -86,6 +99,9 @@ const startEmulators = async ({ ports, listenHost = LOOPBACK_HOST, dataDirectory
     failCommand(new CommandError(`The Firebase emulators exited with ${exitCode ?? signal}.`)),
   );
   await followOutput(subprocess);
+  if (dataDirectory) {
+    addCleanup(() => console.error('Saving the data and stopping the emulators…'));
+  }
 };
 
 /** Starts Auth and Firestore on free ports, unless the environment names running emulators. */

@@ -17,7 +17,7 @@ const listTestFiles = (testPath) => {
     .map((fileName) => path.join(testPath, fileName));
 };
 
-/** Returns the `node --test` arguments for the command line's `--name=value` options and paths. */
+/** Splits the command line into `--name=value` options of `node --test` and test files. */
 const parseTestArguments = (defaultDirectory) => {
   const [options, paths] = partition(process.argv.slice(2), (argument) => argument.startsWith('-'));
   const testPaths = paths.length > 0 ? paths : [defaultDirectory];
@@ -25,17 +25,20 @@ const parseTestArguments = (defaultDirectory) => {
   if (testFiles.length === 0) {
     throw new CommandError(`There is no *.test.js file in ${testPaths.join(', ')}.`);
   }
-  return [...options, ...testFiles];
+  return { options, testFiles };
 };
 
-const runNodeTests = async (testArguments) => {
+const runNodeTests = async ({ options, testFiles }) => {
   const { failed } = await stopOnExit(
-    execa(process.execPath, ['--test', '--test-reporter=spec', ...testArguments], {
+    execa(process.execPath, ['--test', '--test-reporter=spec', ...options, ...testFiles], {
       stdio: 'inherit',
       reject: false,
     }),
   );
-  process.exitCode = failed ? 1 : 0;
+  if (failed) {
+    process.exitCode = 1;
+  }
+  return { hasFailed: failed };
 };
 
 module.exports = { parseTestArguments, runNodeTests };

@@ -5,4 +5,6 @@ const getRootPath = (...segments) => path.join(__dirname, '..', '..', ...segment
 /** Returns a path in `.output`, the ignored directory of generated files and logs. */
 const getOutputPath = (...segments) => getRootPath('.output', ...segments);
 
-module.exports = { getRootPath, getOutputPath };
+const ARTWORK_DIRECTORY = getRootPath('frontend/assets/artwork');
+
+module.exports = { ARTWORK_DIRECTORY, getRootPath, getOutputPath };

@@ -1,0 +1,4 @@
+const { createFunctions } = require('../../backend/createFunctions');
+const { createDependencies } = require('./createDependencies');
+
+module.exports = createFunctions({ createDependencies });
