@@ -57,7 +57,8 @@ const parseXmlFeed = (xml) => {
     // XML requires this normalization of line ends, which the parser omits.
     return parseFeed(xml.replace(/\r\n?/g, '\n'));
   } catch (error) {
-    throw new FeedError('feedInvalid', `The response is not RSS or Atom: ${error.message}`);
+    const reason = xml.trim() ? error.message : 'its body is empty';
+    throw new FeedError('feedInvalid', `The response is not RSS or Atom: ${reason}`);
   }
 };
 
