@@ -34,7 +34,7 @@ for (const [typeName, listOperation, input, textField] of [
     assert.deepEqual(await listRecords(), [record]);
   });
 
-  test(`${saveOperation} advances updatedAt while the clock stands still`, async () => {
+  test(`${saveOperation} advances updatedAt for an unchanged clock`, async () => {
     const record = await saveRecord({ ...(await saveRecord(input)), [textField]: 'Segunda' });
 
     assert.equal(record.updatedAt, '2027-01-08T12:00:00.001Z');
