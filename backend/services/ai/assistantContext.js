@@ -3,7 +3,8 @@ const uniq = require('lodash/uniq');
 const uniqBy = require('lodash/uniqBy');
 const { findBandsById } = require('../../models/bandModel');
 const { listChatHistory } = require('../../models/chatMessageModel');
-const { findEventsById, listUpcomingEvents } = require('../../models/eventModel');
+const { listUpcomingEvents } = require('../../models/eventModel');
+const { listUpcomingEventsByTargets } = require('../../models/favouriteEventModel');
 const { listFavouriteTargetIds } = require('../../models/favouriteModel');
 const { findMentionedBands } = require('./catalogueBands');
 
@@ -47,15 +48,13 @@ const readFavourites = async (userId, now) => {
     listFavouriteTargetIds(userId, 'band', MAX_FAVOURITE_COUNT),
     listFavouriteTargetIds(userId, 'event', MAX_FAVOURITE_COUNT),
   ]);
-  const [favouriteBands, bandEvents, favouriteEvents] = await Promise.all([
+  // Listed separately, so that a band's long tour cannot displace the favourite events.
+  const [favouriteBands, ...eventPages] = await Promise.all([
     findBandsById(bandIds),
-    listBandEvents(bandIds, { pageSize: 1 }, now),
-    findEventsById(favouriteEventIds, now),
+    listUpcomingEventsByTargets({ eventIds: [], bandIds }, {}, now),
+    listUpcomingEventsByTargets({ eventIds: favouriteEventIds, bandIds: [] }, {}, now),
   ]);
-  const upcomingEvents = favouriteEvents.filter(({ status }) => status !== 'past');
-  const events = [bandEvents, upcomingEvents].flatMap((sourceEvents) =>
-    uniqBy(sourceEvents, 'id').sort(compareEvents).slice(0, EVENT_COUNT_PER_SOURCE),
-  );
+  const events = eventPages.flatMap(({ items }) => items.slice(0, EVENT_COUNT_PER_SOURCE));
   return { favouriteBands, favouriteEventIds, events };
 };
 
