@@ -9,7 +9,12 @@ const { getUserReference } = require('./userModel');
 const OWNER_FIELD_BY_COLLECTION = { images: 'ownerId', aiReports: 'userId' };
 
 // Top-level documents that stay, with null instead of the member's id in this field.
-const REFERENCE_FIELD_BY_COLLECTION = { bands: 'createdBy', releaseAlerts: 'createdBy' };
+const REFERENCE_FIELD_BY_COLLECTION = {
+  bands: 'createdBy',
+  releaseAlerts: 'createdBy',
+  // A job without its cursor restarts, and the inboxes drop what they already have.
+  notificationJobs: 'lastUserId',
+};
 
 const toJsonValue = (value) => {
   if (value instanceof Timestamp) {

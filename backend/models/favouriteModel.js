@@ -1,4 +1,4 @@
-const { getUserCollection, readQuery } = require('./database');
+const { commitBatch, getUserCollection, readQuery } = require('./database');
 const { commitBatchIfAbsent } = require('./uniqueWrites');
 
 const getFavourites = (userId) => getUserCollection(userId, 'favourites');
@@ -17,8 +17,10 @@ const writeFavourite = (writer, userId, { targetType, targetId }, now) => {
 const createFavourite = (userId, target, now) =>
   commitBatchIfAbsent((batch) => writeFavourite(batch, userId, target, now));
 
-const deleteFavourite = (userId, target) =>
-  getFavourites(userId).doc(buildTargetKey(target)).delete();
+const deleteFavourites = (userId, targets) =>
+  commitBatch((batch) =>
+    targets.forEach((target) => batch.delete(getFavourites(userId).doc(buildTargetKey(target)))),
+  );
 
 const countFavourites = async (userId) => (await getFavourites(userId).count().get()).data().count;
 
@@ -36,7 +38,7 @@ module.exports = {
   buildTargetKey,
   writeFavourite,
   createFavourite,
-  deleteFavourite,
+  deleteFavourites,
   countFavourites,
   listFavouriteTargetIds,
 };
