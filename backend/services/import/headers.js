@@ -46,4 +46,12 @@ const findHeaderErrors = ({ cells, indexesByKey }, columns, language) => {
   return [...missingColumnErrors, ...repeatedColumnErrors];
 };
 
-module.exports = { matchHeaders, findHeaderErrors };
+const buildHeaderNotFoundError = (columns, language) => {
+  const options = Object.values(columns)
+    .filter((column) => column.isRequired)
+    .map((column) => column[language]);
+  const message = `The file must be CSV text with a header row that names: ${options.join(', ')}`;
+  return { code: 'headerNotFound', params: { options }, message };
+};
+
+module.exports = { matchHeaders, findHeaderErrors, buildHeaderNotFoundError };

@@ -79,6 +79,7 @@ const importCsv = async (recordTypeName, text, { isDryRun, ...context }) => {
     errors: errors
       .slice(0, MAX_REPORTED_ERROR_COUNT)
       .map((error) => formatError(error, table.headers)),
+    ignoredColumns: table.ignoredColumns,
     rows: content.entries.map(({ row, record }) => ({
       row,
       ...importer.describeRecord(record, language),

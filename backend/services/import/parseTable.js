@@ -1,10 +1,11 @@
 const { MAX_IMPORT_ROW_COUNT } = require('@estruendo/common/importLimits');
+const difference = require('lodash/difference');
 const mapValues = require('lodash/mapValues');
 const maxBy = require('lodash/maxBy');
 const size = require('lodash/size');
 const Papa = require('papaparse');
 const { ApiError } = require('../../utils/ApiError');
-const { findHeaderErrors, matchHeaders } = require('./headers');
+const { buildHeaderNotFoundError, findHeaderErrors, matchHeaders } = require('./headers');
 
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_ROW_COUNT = 50;
@@ -23,6 +24,7 @@ const cleanCell = (cell) =>
     .trim();
 
 // Papa Parse reads the quotation marks of `a, "b, c"` as text because of the space before them.
+// The repetition is bounded to keep the regular expression's backtracking stack small.
 const removeQuotePadding = (text, delimiter) =>
   text.replace(new RegExp(`(^|${delimiter}) *((?:"[^"]*"){1,999})`, 'gm'), '$1$2');
 
@@ -73,40 +75,38 @@ const findSyntaxErrors = ({ row, cells, hasQuoteError }, header) => {
   return [];
 };
 
+const rejectTable = (row, errors) => ({
+  headers: {},
+  ignoredColumns: [],
+  rows: [],
+  errors: errors.map((error) => ({ row, ...error })),
+});
+
 /**
- * Returns `{ headers, rows, errors }`. `headers` and each row's `cells` are keyed as `columns` is,
- * and `row` is the number that a spreadsheet shows. An absent column has its header in `language`.
+ * Returns `{ headers, ignoredColumns, rows, errors }`. `headers` and each row's `cells` are keyed
+ * as `columns` is, and `row` is the number that a spreadsheet shows. A column that the file lacks
+ * has its header in `language`.
  */
 const parseTable = (fileText, columns, language) => {
   const text = fileText.replace(/\r\n?/g, '\n').replace(SEPARATOR_LINE_PATTERN, '');
   const header = findHeader(text, columns);
   if (!header) {
-    const options = Object.values(columns)
-      .filter((column) => column.isRequired)
-      .map((column) => column[language]);
-    const message = `The file must be CSV text with a header row that names: ${options.join(', ')}`;
-    return {
-      headers: {},
-      rows: [],
-      errors: [{ row: 1, code: 'headerNotFound', params: { options }, message }],
-    };
+    return rejectTable(1, [buildHeaderNotFoundError(columns, language)]);
+  }
+  const dataRows = readDataRows(text, header);
+  const headerErrors = findHeaderErrors(header, columns, language);
+  if (headerErrors.length > 0) {
+    return rejectTable(header.row, headerErrors);
+  }
+  if (dataRows.length === 0) {
+    return rejectTable(header.row, [{ code: 'noRows', message: 'No rows follow the header' }]);
   }
 
   const pickCells = (cells) => mapValues(header.indexesByKey, ([index]) => cells[index] ?? '');
-  const dataRows = readDataRows(text, header);
-  const headerErrors = findHeaderErrors(header, columns, language);
-  if (dataRows.length === 0) {
-    headerErrors.push({ code: 'noRows', message: 'The file has no rows below its header' });
-  }
-  if (headerErrors.length > 0) {
-    return {
-      headers: {},
-      rows: [],
-      errors: headerErrors.map((error) => ({ row: header.row, ...error })),
-    };
-  }
+  const fileHeaders = pickCells(header.cells);
   return {
-    headers: { ...mapValues(columns, language), ...pickCells(header.cells) },
+    headers: { ...mapValues(columns, language), ...fileHeaders },
+    ignoredColumns: difference(header.cells.filter(Boolean), Object.values(fileHeaders)),
     rows: dataRows
       .filter((dataRow) => findSyntaxErrors(dataRow, header).length === 0)
       .map(({ row, cells }) => ({ row, cells: pickCells(cells) })),

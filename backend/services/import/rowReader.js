@@ -1,6 +1,9 @@
 const { CellError } = require('./CellError');
 const { isBlank, parseLine } = require('./cells');
 
+// What remains of an accent after a file is saved in the wrong encoding: "LogroÃ±o".
+const CORRUPT_TEXT_PATTERN = /\uFFFD|Ã[¡-¿]/;
+
 /** Reads the `cells` of one row and collects the problems of all of them in `errors`. */
 const createRowReader = ({ row, cells }, columns) => {
   const errors = [];
@@ -11,6 +14,9 @@ const createRowReader = ({ row, cells }, columns) => {
   /** Returns `parse(cell)`, where a blank cell is undefined, or undefined after a CellError. */
   const parseCell = (key, parse) => {
     try {
+      if (CORRUPT_TEXT_PATTERN.test(cells[key])) {
+        throw new CellError('corruptText', 'has corrupt characters; retype them and save as UTF-8');
+      }
       return parse(isBlank(cells[key]) ? undefined : cells[key]);
     } catch (error) {
       if (!(error instanceof CellError)) {

@@ -81,6 +81,8 @@ for (const [cells, expectedFields] of VALID_CELLS) {
 
 const INVALID_CELLS = [
   ['nombre', '', 'required'],
+  ['ciudad', 'LogroÃ±o', 'corruptText'],
+  ['ciudad', 'Logro\uFFFDo', 'corruptText'],
   ['tipo', 'ópera', 'unknownKind'],
   ['país', 'Mordor', 'unknownCountry'],
   ['inicio', '03/04/2027', 'missingTime'],

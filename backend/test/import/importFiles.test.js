@@ -69,6 +69,12 @@ test('importRecords does not count empty rows towards the limit of 1,000', async
   assert.equal((await api.importFile('event', file, { isDryRun: true })).createdCount, 1000);
 });
 
+test('importRecords names the columns that it ignores', async () => {
+  const { ignoredColumns } = await api.importFile('event', buildEventCsv({ Coste: '25 €' }));
+
+  assert.deepEqual(ignoredColumns, ['Coste']);
+});
+
 const HEADER = 'Frase;Autoría;FECHA';
 
 const FILES_WITH_ERRORS = [

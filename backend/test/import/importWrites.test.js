@@ -54,6 +54,7 @@ test('importRecords previews each row in a dry run and writes nothing', async ()
     createdCount: 1,
     existingCount: 1,
     errors: [],
+    ignoredColumns: [],
     rows: [
       {
         row: 2,
