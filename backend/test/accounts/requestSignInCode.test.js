@@ -1,5 +1,7 @@
 const assert = require('node:assert/strict');
 const { test } = require('node:test');
+const { inspect } = require('node:util');
+const logger = require('firebase-functions/logger');
 const countBy = require('lodash/countBy');
 const times = require('lodash/times');
 const { setUpTestApi } = require('../support/testApi');
@@ -18,13 +20,11 @@ const EMAIL = 'fan@example.com';
 const sendRequest = (email = EMAIL, headers = {}) =>
   api.guest.request('requestSignInCode', { email }, headers);
 
-const failNextSend = (context) =>
-  context.mock.method(
-    api.dependencies.mailer,
-    'sendMail',
-    () => Promise.reject(new Error('Connection refused')),
-    { times: 1 },
-  );
+const failNextSend = (context) => {
+  context.mock.method(logger, 'error', () => {});
+  const rejectMail = () => Promise.reject(new Error(`Recipient ${EMAIL} refused`));
+  context.mock.method(api.dependencies.mailer, 'sendMail', rejectMail, { times: 1 });
+};
 
 test('requestSignInCode mails the trimmed, lower-case address in Spanish by default', async () => {
   await sendRequest('  Fan@Example.COM ');
@@ -109,6 +109,14 @@ test('a failed send returns 502 and counts against no limit', async (context) =>
 
   assert.equal(formatOutcome(await sendRequest()), '502 mailFailed');
   assert.equal(formatOutcome(await sendRequest()), '200');
+});
+
+test('a failed send is logged without the address', async (context) => {
+  failNextSend(context);
+
+  await sendRequest();
+
+  assert.doesNotMatch(inspect(logger.error.mock.calls[0].arguments), /example\.com/);
 });
 
 test('a failed send leaves the previous code valid', async (context) => {

@@ -1,0 +1,43 @@
+const TOP_LEVEL_COLLECTIONS = [
+  'accountDeletions',
+  'aiQuotas',
+  'aiReports',
+  'aiResponses',
+  'announcements',
+  'bandLocations',
+  'bands',
+  'battleTotals',
+  'dailyTriviaSets',
+  'deletedTriviaQuestions',
+  'eventLocations',
+  'events',
+  'feedStatuses',
+  'images',
+  'news',
+  'notificationJobs',
+  'quotes',
+  'rateLimits',
+  'releaseAlerts',
+  'seedRecords',
+  'signInCodes',
+  'triviaQuestions',
+  'videos',
+];
+
+const USER_SUBCOLLECTIONS = [
+  'achievements',
+  'aiQuotas',
+  'aiResponses',
+  'battleDays',
+  'battleVotes',
+  'chatMessages',
+  'favourites',
+  'gameStats',
+  'inbox',
+  'notifications',
+  'setlists',
+  'testResults',
+  'triviaRounds',
+];
+
+module.exports = { TOP_LEVEL_COLLECTIONS, USER_SUBCOLLECTIONS };
