@@ -20,7 +20,7 @@ const writeIfUnchanged = (batch, snapshot, fields) => {
 
 /**
  * Atomically writes and returns `buildDocuments(storedDocuments)`, which runs again after a
- * concurrent write and throws to write nothing. In both arrays, null is an absent document.
+ * concurrent write and throws to write nothing. An absent document reads as null; null deletes one.
  * Unlike a transaction this takes no lock, so the refused requests of a burst never queue.
  */
 const compareAndSet = async (references, buildDocuments) => {

@@ -21,15 +21,15 @@ const assertWithinLimits = (windows, limits, now) => {
     ...window,
   })).filter(({ count, maxCount }) => count > maxCount);
   if (exceededLimits.length > 0) {
-    const { name, maxCount, expiresAt, errorCode } = maxBy(exceededLimits, 'expiresAt');
+    const { name, maxCount, expiresAt } = maxBy(exceededLimits, 'expiresAt');
     const retryAfterSeconds = Math.ceil((expiresAt - now) / SECOND_MS);
     const message = `The limit ${name} of ${maxCount} is reached`;
-    throw new RateLimitError(errorCode ?? 'rateLimited', message, retryAfterSeconds);
+    throw new RateLimitError(message, retryAfterSeconds);
   }
 };
 
 /**
- * Counts one request against each `{ name, subject, maxCount, windowMs, errorCode? }` in `limits`,
+ * Counts one request against each `{ name, subject, maxCount, windowMs }` in `limits`,
  * or throws a 429 and counts none. A window starts with its first request.
  * Returns a function that refunds the request.
  */

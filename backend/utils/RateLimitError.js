@@ -2,8 +2,8 @@ const { ApiError } = require('./ApiError');
 
 /** A 429 that tells the client when to retry. */
 class RateLimitError extends ApiError {
-  constructor(code, message, retryAfterSeconds) {
-    super(429, code, `${message}; retry in ${retryAfterSeconds} seconds`);
+  constructor(message, retryAfterSeconds) {
+    super(429, 'rateLimited', `${message}; retry in ${retryAfterSeconds} seconds`);
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }
