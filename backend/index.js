@@ -1,8 +1,28 @@
+const { createChatCompletionsClient } = require('./adapters/chatCompletionsClient');
+const { createFeedClient } = require('./adapters/feedClient');
+const { createInboxPushGateway } = require('./adapters/inboxPushGateway');
+const { createSmtpMailer } = require('./adapters/smtpMailer');
+const { IP_LIMITS } = require('./config/ipLimits');
+const { getRequiredSetting } = require('./config/settings');
 const { createFunctions } = require('./createFunctions');
 
 module.exports = createFunctions({
+  secrets: ['HASH_KEY', 'SMTP_URL', 'AI_API_KEY'],
   createDependencies: () => ({
     getNow: () => new Date(),
-    getClientIp: (request) => request.ip,
+    getClientIp: (request) => request.ip ?? 'unknown',
+    hashKey: getRequiredSetting('HASH_KEY'),
+    ipLimits: IP_LIMITS,
+    feedClient: createFeedClient(getRequiredSetting('NEWS_FEED_URL')),
+    mailer: createSmtpMailer({
+      url: getRequiredSetting('SMTP_URL'),
+      from: getRequiredSetting('MAIL_FROM'),
+    }),
+    aiClient: createChatCompletionsClient({
+      baseUrl: process.env.AI_BASE_URL,
+      model: process.env.AI_MODEL,
+      apiKey: process.env.AI_API_KEY,
+    }),
+    pushGateway: createInboxPushGateway(),
   }),
 });

@@ -8,6 +8,7 @@ const { validateBody, validateQuery } = require('../middleware/validateInput');
  * `readOnlyFields` and `maxBodyBytes` that the middleware documents.
  */
 const ROUTES = [
+  ...require('./statusRoutes'),
   ...require('./newsRoutes'),
   ...require('./eventRoutes'),
   ...require('./bandRoutes'),
@@ -18,7 +19,6 @@ const ROUTES = [
   ...require('./favouriteRoutes'),
   ...require('./imageRoutes'),
   ...require('./notificationRoutes'),
-  ...require('./releaseAlertRoutes'),
   ...require('./triviaRoutes'),
   ...require('./quoteRoutes'),
   ...require('./battleRoutes'),
