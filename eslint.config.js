@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const appFiles = ['frontend/**', 'dev/frontend/**'];
+const appFiles = ['frontend/**', 'dev/frontend/**', '!**/*.config.js'];
 
 module.exports = defineConfig([
   globalIgnores(['.output/', 'dev/.data/', '**/.expo/']),

@@ -1,0 +1,54 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
+import { usePreference } from '../hooks/usePreference';
+import { useAdapters } from '../hooks/useServices';
+import { COLORS } from './colors';
+import { LARGE_TEXT_FONT_SCALE } from './metrics';
+import { ThemeContext } from './useTheme';
+
+const useIsMotionReduced = () => {
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+  return isMotionReduced;
+};
+
+const ThemeProvider = ({ children }) => {
+  const { device } = useAdapters();
+  const [themePreference] = usePreference('theme');
+  const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const { fontScale } = useWindowDimensions();
+  const isMotionReduced = useIsMotionReduced();
+  const scheme = themePreference === 'system' ? systemScheme : themePreference;
+
+  useEffect(() => {
+    device.setNativeTheme(themePreference);
+  }, [device, themePreference]);
+
+  const theme = useMemo(
+    () => ({
+      scheme,
+      colors: COLORS[scheme],
+      fontScale,
+      isLargeText: fontScale >= LARGE_TEXT_FONT_SCALE,
+      isMotionReduced,
+    }),
+    [scheme, fontScale, isMotionReduced],
+  );
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </ThemeContext>
+  );
+};
+
+export default ThemeProvider;
