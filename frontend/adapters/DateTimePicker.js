@@ -1,0 +1,3 @@
+const DateTimePicker = () => null;
+
+export default DateTimePicker;

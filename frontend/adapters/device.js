@@ -1,0 +1,32 @@
+import NetInfo from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+import { getCalendars } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { AppState, Appearance } from 'react-native';
+
+const subscribeToForeground = (listener) => {
+  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+  return () => subscription.remove();
+};
+
+const subscribeToNetwork = (listener) => {
+  // By default NetInfo polls a Google address. The app checks its own backend instead.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+};
+
+export const device = {
+  supportsNativeAnimation: true,
+  getNow: () => new Date(),
+  getTimeZone: () => getCalendars()[0].timeZone,
+  createId: () => randomUUID(),
+  // A phone without a vibration motor rejects the call.
+  playHaptic: () => impactAsync(ImpactFeedbackStyle.Light).catch(() => {}),
+  /** Makes keyboards, pickers and dialogs follow `theme`: `system`, `dark` or `light`. */
+  setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+  keepSplashScreen: () => SplashScreen.preventAutoHideAsync(),
+  hideSplashScreen: () => SplashScreen.hide(),
+  subscribeToForeground,
+  subscribeToNetwork,
+};

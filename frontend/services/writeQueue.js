@@ -1,0 +1,125 @@
+import {
+  addPendingWrite,
+  removePendingWrite,
+  selectPendingWrites,
+  setPendingWrites,
+} from '../store/pendingWritesSlice';
+import { isFinalRefusal } from './ApiError';
+import { createRetryTimer } from './retryTimer';
+import { createStoredValue } from './storedValue';
+
+const MAX_RETRY_DELAY_MS = 60_000;
+
+/**
+ * One account's writes, stored before they are sent and sent one at a time, in order. A write is
+ * `{ id, operation, input, preview, timeZone, createdAt }`; `preview` is what screens need in
+ * order to show it before the server has it. A write leaves the queue after `onSuccess(write,
+ * result)` or `onRefusal(write, error)`; any other failure keeps it.
+ */
+export const createWriteQueue = ({
+  store,
+  storage,
+  api,
+  device,
+  onSuccess,
+  onRefusal,
+  onStorageError,
+}) => {
+  const storedQueue = createStoredValue(storage, 'writeQueue');
+  const retryTimer = createRetryTimer(() => replay(), MAX_RETRY_DELAY_MS);
+  let accountId = null;
+  let latestSave = Promise.resolve();
+  let activeReplay = null;
+
+  const getWrites = () => selectPendingWrites(store.getState());
+
+  const applyAndSave = (action) => {
+    store.dispatch(action);
+    latestSave = storedQueue.write({ accountId, writes: getWrites() }).catch(onStorageError);
+  };
+
+  const sendWrite = (write) =>
+    api.call(write.operation, write.input, { timeZone: write.timeZone }).then(
+      (result) => ({ result }),
+      (error) => ({ error }),
+    );
+
+  const sendPendingWrites = async () => {
+    while (getWrites().length > 0) {
+      const [write] = getWrites();
+      // The queue is closed or cleared if the account signs out during any of these waits.
+      const isPending = () => getWrites()[0] === write;
+      await latestSave;
+      if (!isPending()) {
+        continue;
+      }
+
+      const { result, error } = await sendWrite(write);
+      if (!isPending()) {
+        continue;
+      }
+      if (error && !isFinalRefusal(error)) {
+        retryTimer.schedule();
+        return;
+      }
+
+      retryTimer.reset();
+      await (error ? onRefusal(write, error) : onSuccess(write, result));
+      if (isPending()) {
+        applyAndSave(removePendingWrite(write.id));
+      }
+    }
+  };
+
+  /** Sends the pending writes. A call during a replay joins it. */
+  const replay = async () => {
+    if (getWrites().length > 0) {
+      activeReplay ??= sendPendingWrites().finally(() => {
+        activeReplay = null;
+      });
+    }
+    await activeReplay;
+  };
+
+  const enqueue = ({ operation, input, preview = null }) => {
+    if (!accountId) {
+      throw new Error(`${operation} cannot be queued without a signed-in account`);
+    }
+    applyAndSave(
+      addPendingWrite({
+        id: device.createId(),
+        operation,
+        input,
+        preview,
+        timeZone: device.getTimeZone(),
+        createdAt: device.getNow().toISOString(),
+      }),
+    );
+    latestSave.then(replay);
+  };
+
+  /** Stops sending. The stored writes remain, for when the same account signs in again. */
+  const close = () => {
+    accountId = null;
+    retryTimer.reset();
+    store.dispatch(setPendingWrites([]));
+  };
+
+  const clear = () => {
+    close();
+    return storedQueue.remove();
+  };
+
+  /** Loads the writes of `nextAccountId`, and discards those of any other account. */
+  const open = async (nextAccountId) => {
+    const queue = await storedQueue.read();
+    if (queue?.accountId === nextAccountId) {
+      store.dispatch(setPendingWrites(queue.writes));
+    } else {
+      await clear().catch(onStorageError);
+    }
+    accountId = nextAccountId;
+  };
+
+  return { open, close, clear, enqueue, replay };
+};

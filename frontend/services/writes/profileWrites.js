@@ -1,0 +1,3 @@
+export const PROFILE_WRITES = {
+  updateProfile: { updates: { getProfile: (profile, { input }) => ({ ...profile, ...input }) } },
+};

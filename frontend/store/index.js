@@ -1,0 +1,10 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { pendingWritesSlice } from './pendingWritesSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { sessionSlice } from './sessionSlice';
+import { toastsSlice } from './toastsSlice';
+
+export const createStore = () =>
+  configureStore({
+    reducer: combineSlices(sessionSlice, preferencesSlice, pendingWritesSlice, toastsSlice),
+  });
