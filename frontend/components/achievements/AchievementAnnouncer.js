@@ -1,0 +1,3 @@
+const AchievementAnnouncer = () => null;
+
+export default AchievementAnnouncer;

@@ -1,0 +1,3 @@
+const AchievementsSection = () => null;
+
+export default AchievementsSection;

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { formatGenres, joinDetails } from '../../utils/catalogueText';
+import FavouriteButton from '../favourites/FavouriteButton';
+import Avatar from '../ui/Avatar';
+import ListRow from '../ui/ListRow';
+import Row from '../ui/Row';
+
+export const BAND_IMAGE_SIZE = 52;
+
+/** `detail` follows the genres. By default a tap opens the band and `action` is its heart. */
+const BandRow = ({ band, detail = band.city, action, onPress }) => {
+  const navigation = useNavigation();
+  return (
+    <Row gap="xs">
+      <ListRow
+        leading={<Avatar imageUrl={band.imageUrl} recordId={band.id} size={BAND_IMAGE_SIZE} />}
+        title={band.name}
+        detail={joinDetails(formatGenres(band.genres.slice(0, 2)), detail)}
+        trailing={null}
+        onPress={onPress ?? (() => navigation.push('BandDetail', { id: band.id }))}
+        style={styles.summary}
+      />
+      {action ?? <FavouriteButton targetType="band" target={band} />}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, paddingVertical: 6 },
+});
+
+export default BandRow;

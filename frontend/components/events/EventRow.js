@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACING, useTheme } from '../../theme';
+import { formatLineup, formatShortEventDate } from '../../utils/eventText';
+import FavouriteButton from '../favourites/FavouriteButton';
+import AppText from '../ui/AppText';
+import Artwork from '../ui/Artwork';
+import Column from '../ui/Column';
+import Touchable from '../ui/Touchable';
+import EventBadge, { getEventBadgeName } from './EventBadge';
+
+/** By default a tap opens the event and `action` is its heart. */
+const EventRow = ({ event, action, onPress }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isLargeText } = useTheme();
+  const date = formatShortEventDate(event);
+  const lineup = formatLineup(event.bands) || event.venue;
+  const badgeName = getEventBadgeName(event);
+  const labelParts = [
+    event.name,
+    date,
+    badgeName && t(`events.badges.${badgeName}`),
+    lineup,
+    event.city,
+  ];
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        label={labelParts.filter(Boolean).join(', ')}
+        onPress={onPress ?? (() => navigation.push('EventDetail', { id: event.id }))}
+        style={[styles.summary, isLargeText && styles.stackedSummary]}
+      >
+        <Artwork
+          imageUrl={event.imageUrl}
+          recordId={event.id}
+          style={isLargeText ? styles.wideImage : styles.image}
+        />
+        <Column isFlexible>
+          <View style={styles.dateLine}>
+            <AppText variant="overline" color="accent">
+              {date}
+            </AppText>
+            <EventBadge event={event} />
+          </View>
+          <AppText variant="title" maxLineCount={2}>
+            {event.name}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" maxLineCount={1}>
+            {lineup}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" maxLineCount={1}>
+            {event.city}
+          </AppText>
+        </Column>
+      </Touchable>
+      <View style={isLargeText && styles.actionOverImage}>
+        {action ?? (
+          <FavouriteButton
+            targetType="event"
+            target={event}
+            // The dates of a tour share their name.
+            labelName={`${event.name} (${event.city})`}
+            variant={isLargeText ? 'overlay' : 'plain'}
+          />
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: 6,
+  },
+  stackedSummary: { flexDirection: 'column', alignItems: 'stretch', paddingBottom: SPACING.xl },
+  image: { width: 80, height: 80, borderRadius: RADII.image },
+  wideImage: { height: 110, borderRadius: RADII.image },
+  dateLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    marginBottom: 2,
+  },
+  actionOverImage: { position: 'absolute', top: 14, right: SPACING.sm },
+});
+
+export default memo(EventRow);

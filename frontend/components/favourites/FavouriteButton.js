@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { Animated, StyleSheet } from 'react-native';
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useFavourite } from '../../hooks/useFavourites';
+import IconButton from '../ui/IconButton';
+
+const ACTIVE_COLORS = { plain: 'accent', overlay: 'onArtworkAccent' };
+
+/** The heart of a band or an event. `targetType` is `band` or `event`. */
+const FavouriteButton = ({ targetType, target, labelName = target.name, variant = 'plain' }) => {
+  const { t } = useTranslation();
+  const { isFavourite, toggleFavourite } = useFavourite(targetType, target);
+  const progress = useAnimatedNumber(isFavourite ? 1 : 0, { durationMs: 320 });
+  const scale = progress.interpolate({ inputRange: [0, 0.6, 1], outputRange: [1, 1.2, 1] });
+  return (
+    <Animated.View
+      style={[variant === 'plain' && styles.alignedWithEdge, { transform: [{ scale }] }]}
+    >
+      <IconButton
+        variant={variant}
+        icon={isFavourite ? 'heart' : 'heart-outline'}
+        iconSize={24}
+        color={isFavourite ? ACTIVE_COLORS[variant] : undefined}
+        label={t(isFavourite ? 'favourites.remove' : 'favourites.add', { name: labelName })}
+        aria-selected={isFavourite}
+        onPress={toggleFavourite}
+      />
+    </Animated.View>
+  );
+};
+
+const styles = StyleSheet.create({
+  alignedWithEdge: { marginRight: -8 },
+});
+
+export default FavouriteButton;

@@ -1,0 +1,3 @@
+const NotificationEffects = () => null;
+
+export default NotificationEffects;

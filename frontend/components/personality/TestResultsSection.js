@@ -1,0 +1,3 @@
+const TestResultsSection = () => null;
+
+export default TestResultsSection;

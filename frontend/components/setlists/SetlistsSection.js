@@ -1,0 +1,3 @@
+const SetlistsSection = () => null;
+
+export default SetlistsSection;

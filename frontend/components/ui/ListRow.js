@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { MIN_HEIGHTS, SPACING, useTheme } from '../../theme';
+import Icon from './Icon';
+import RowText from './RowText';
+import Touchable from './Touchable';
+
+/**
+ * A tappable row: `icon` or `leading`, `title` and `detail`, then `trailing` (a chevron by
+ * default). At large text the leading decoration gives way to the text.
+ */
+const ListRow = ({ icon, leading, title, detail, color, trailing, style, ...props }) => {
+  const { isLargeText } = useTheme();
+  return (
+    <Touchable
+      label={[title, detail].filter(Boolean).join(', ')}
+      style={[styles.row, style]}
+      {...props}
+    >
+      {!isLargeText && (icon ? <Icon name={icon} color={color} /> : leading)}
+      <RowText title={title} detail={detail} color={color} />
+      {trailing === undefined ? (
+        <Icon name="chevron-forward" size={20} color="textSecondary" />
+      ) : (
+        trailing
+      )}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: MIN_HEIGHTS.button,
+    paddingVertical: SPACING.sm,
+  },
+});
+
+export default ListRow;

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { FONTS, RADII, SPACING, createUseStyles, useTheme } from '../../theme';
+import AppText from './AppText';
+import Button from './Button';
+import Column from './Column';
+import Icon from './Icon';
+import Row from './Row';
+
+/** An inline message. `color` tints its icon; `action` holds the props of a text Button. */
+const Notice = ({ icon, color = 'warning', title, message, action }) => {
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  return (
+    <Row isStackable gap="sm" style={styles.notice}>
+      {!isLargeText && <Icon name={icon} size={20} color={color} />}
+      <Column isFlexible>
+        <View accessible role="alert" aria-live="polite" style={styles.text}>
+          <AppText variant="caption">
+            {Boolean(title) && (
+              <AppText variant="caption" style={styles.title}>
+                {message ? `${title}. ` : title}
+              </AppText>
+            )}
+            {message}
+          </AppText>
+        </View>
+      </Column>
+      {action && <Button variant="text" isCompact {...action} />}
+    </Row>
+  );
+};
+
+const useStyles = createUseStyles((colors) => ({
+  notice: {
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.field,
+    backgroundColor: colors.surfaceRaised,
+  },
+  text: { paddingVertical: SPACING.md },
+  title: { fontFamily: FONTS.bold },
+}));
+
+export default Notice;

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { Animated, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { MIN_HEIGHTS, RADII, SCREEN_PADDING, SPACING, createUseStyles } from '../../theme';
+import Section from './Section';
+import Touchable from './Touchable';
+
+const SLIDE_DISTANCE = 240;
+
+/**
+ * A bottom sheet, open while it is mounted. `action` is Section's. `isTall` gives it a steady
+ * height, for content that changes as the user types.
+ */
+const Sheet = ({ title, action, isTall = false, footer, onClose, children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const progress = useAnimatedNumber(1, { initialValue: 0 });
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <Animated.View style={[styles.backdrop, { opacity: progress }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={styles.frame}
+          onAccessibilityEscape={onClose}
+        >
+          <Touchable
+            label={t('actions.closeSheet')}
+            onPress={onClose}
+            style={[styles.closeArea, { minHeight: insets.top + MIN_HEIGHTS.touchTarget }]}
+          />
+          <Animated.View
+            style={[
+              styles.sheet,
+              isTall && styles.tall,
+              { paddingBottom: insets.bottom, transform: [{ translateY }] },
+            ]}
+          >
+            <View style={styles.handle} />
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Section title={title} action={action} />
+              {children}
+            </ScrollView>
+            {footer && <View style={styles.content}>{footer}</View>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </Animated.View>
+    </Modal>
+  );
+};
+
+const useStyles = createUseStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  frame: { flex: 1 },
+  closeArea: { flex: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  tall: { flexGrow: 3, flexBasis: 0 },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: SPACING.md,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.outline,
+  },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.lg,
+  },
+}));
+
+export default Sheet;

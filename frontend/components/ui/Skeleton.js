@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, View } from 'react-native';
+import { useAdapters } from '../../hooks/useServices';
+import { RADII, SPACING, createUseStyles, useTheme } from '../../theme';
+import Column from './Column';
+import Row from './Row';
+
+const PULSE_MS = 800;
+const LINE_WIDTHS = ['38%', '96%', '70%', '84%'];
+
+/** Wraps SkeletonBlocks in the shape of the content that is loading. */
+const Skeleton = ({ children }) => {
+  const { t } = useTranslation();
+  const { device } = useAdapters();
+  const { isMotionReduced } = useTheme();
+  const styles = useStyles();
+  const [opacity] = useState(() => new Animated.Value(1));
+
+  useEffect(() => {
+    const fadeTo = (toValue) =>
+      Animated.timing(opacity, {
+        toValue,
+        duration: PULSE_MS,
+        useNativeDriver: device.supportsNativeAnimation,
+      });
+    const pulse = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
+    if (!isMotionReduced) {
+      pulse.start();
+    }
+    return () => pulse.stop();
+  }, [opacity, isMotionReduced, device]);
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('states.loading')}
+      style={[styles.skeleton, { opacity }]}
+    >
+      {children}
+    </Animated.View>
+  );
+};
+
+export const SkeletonBlock = ({ width, height, radius = RADII.card }) => {
+  const styles = useStyles();
+  return <View style={[styles.block, { width, height, borderRadius: radius }]} />;
+};
+
+export const SkeletonLines = ({ lineCount }) =>
+  LINE_WIDTHS.slice(0, lineCount).map((width) => (
+    <SkeletonBlock key={width} width={width} height={13} />
+  ));
+
+/** `rowCount` rows of an image and lines of text. */
+export const SkeletonRows = ({
+  rowCount,
+  imageSize = 80,
+  lineCount = 3,
+  isRound = false,
+  isImageLast = false,
+}) =>
+  Array.from({ length: rowCount }, (_, index) => (
+    <Row key={index} style={isImageLast && { flexDirection: 'row-reverse' }}>
+      <SkeletonBlock
+        width={imageSize}
+        height={imageSize}
+        radius={isRound ? imageSize / 2 : RADII.image}
+      />
+      <Column isFlexible gap="sm">
+        <SkeletonLines lineCount={lineCount} />
+      </Column>
+    </Row>
+  ));
+
+const useStyles = createUseStyles((colors) => ({
+  skeleton: { gap: SPACING.lg, paddingTop: SPACING.xs },
+  block: { backgroundColor: colors.surfaceRaised },
+}));
+
+export default Skeleton;

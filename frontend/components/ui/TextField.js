@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import AppTextInput from './AppTextInput';
+import Field, { FieldFrame } from './Field';
+
+const TextField = ({ label, error, hint, onBlur, ...inputProps }) => {
+  const [isFocused, setIsFocused] = useState(false);
+  const handleBlur = () => {
+    setIsFocused(false);
+    onBlur?.();
+  };
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <FieldFrame hasError={Boolean(error)} isFocused={isFocused}>
+        <AppTextInput
+          label={label}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={inputProps.multiline && styles.multiline}
+          {...inputProps}
+        />
+      </FieldFrame>
+    </Field>
+  );
+};
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+});
+
+export default TextField;

@@ -1,0 +1,18 @@
+import { useAccountId } from './useAccountId';
+import { usePreference } from './usePreference';
+
+/** The Agenda's remembered `filters`: `{ country, city, genre, period, favouritesOnly }`. */
+export const useAgendaFilters = () => {
+  const isMember = useAccountId() !== null;
+  const [storedFilters, setStoredFilters] = usePreference('agendaFilters');
+  const filters = {
+    ...storedFilters,
+    favouritesOnly: isMember && Boolean(storedFilters.favouritesOnly),
+  };
+  return {
+    filters,
+    hasFilters: Object.values(filters).some(Boolean),
+    changeFilters: (changes) => setStoredFilters({ ...filters, ...changes }),
+    clearFilters: () => setStoredFilters({}),
+  };
+};

@@ -1,0 +1,7 @@
+import { createContext, use } from 'react';
+
+export const ServicesContext = createContext(null);
+
+export const useServices = () => use(ServicesContext);
+
+export const useAdapters = () => useServices().adapters;
