@@ -1,0 +1,3 @@
+const FakeDateTimePicker = () => null;
+
+export default FakeDateTimePicker;

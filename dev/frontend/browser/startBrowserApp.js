@@ -1,0 +1,48 @@
+import { createAdapters } from '@estruendo/frontend/adapters';
+import { registerApp } from '@estruendo/frontend/registerApp';
+import { initializeApp } from 'firebase/app';
+import { indexedDBLocalPersistence, initializeAuth } from 'firebase/auth';
+import { buildEmulatorConfig, connectToAuthEmulator } from '../emulators';
+import { fakeBrowser, fakeCalendar, fakeSharing } from './fakeExternalApps';
+import FakeDateTimePicker from './FakeDateTimePicker';
+import { fakeDevice } from './fakeDevice';
+import { fakeDocumentPicker } from './fakeDocumentPicker';
+import { fakeGoogleSignIn } from './fakeGoogleSignIn';
+import { createFakePushGateway } from './fakePushGateway';
+import { fakeSpeech } from './fakeSpeech';
+import FakeVideoPlayer from './FakeVideoPlayer';
+import { simulateFontScale } from './simulateFontScale';
+
+/** The app in a browser, with a fake for each adapter that needs a phone. */
+export const startBrowserApp = () => {
+  const { hostname, search } = window.location;
+  const fontScale = Number(new URLSearchParams(search).get('fontScale'));
+  if (fontScale > 0) {
+    simulateFontScale(fontScale);
+  }
+  // A phone draws no focus ring inside a text field.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>input, textarea { outline: none; }</style>',
+  );
+
+  const config = buildEmulatorConfig(hostname);
+  const firebaseAuth = initializeAuth(initializeApp(config.firebase), {
+    persistence: indexedDBLocalPersistence,
+  });
+  const adapters = {
+    ...createAdapters(config, connectToAuthEmulator(firebaseAuth, hostname)),
+    browser: fakeBrowser,
+    calendar: fakeCalendar,
+    device: fakeDevice,
+    documentPicker: fakeDocumentPicker,
+    googleSignIn: fakeGoogleSignIn,
+    pushGateway: createFakePushGateway(),
+    sharing: fakeSharing,
+    speech: fakeSpeech,
+    DateTimePicker: FakeDateTimePicker,
+    VideoPlayer: FakeVideoPlayer,
+  };
+  // For the browser's console and the browser tests.
+  globalThis.estruendoServices = registerApp({ config, adapters });
+};

@@ -1,0 +1,27 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../theme';
+
+const Stack = createStackNavigator();
+
+const ScreenStack = ({ screens }) => {
+  const { isMotionReduced } = useTheme();
+  const screenOptions = {
+    headerShown: false,
+    cardStyle: styles.card,
+    ...(isMotionReduced && { animation: 'none' }),
+  };
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      {screens.map(({ name, component, options }) => (
+        <Stack.Screen key={name} name={name} component={component} options={options} />
+      ))}
+    </Stack.Navigator>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});
+
+export default ScreenStack;

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import EventFacts from '../../components/events/EventFacts';
+import LineupSection from '../../components/events/LineupSection';
+import FavouriteButton from '../../components/favourites/FavouriteButton';
+import AppText from '../../components/ui/AppText';
+import Button from '../../components/ui/Button';
+import DetailStateScreen from '../../components/ui/DetailStateScreen';
+import HeroScreen from '../../components/ui/HeroScreen';
+import IconButton from '../../components/ui/IconButton';
+import PosterText from '../../components/ui/PosterText';
+import { hasContent } from '../../components/ui/QueryState';
+import RefreshNotice from '../../components/ui/RefreshNotice';
+import { useEvent } from '../../hooks/useEvents';
+import { useExternalActions } from '../../hooks/useExternalActions';
+import { useToday } from '../../hooks/useNow';
+import { useShareCard } from '../../hooks/useShareCard';
+import { joinDetails } from '../../utils/catalogueText';
+import { buildEventShare, hasTicketLink } from '../../utils/eventShare';
+import { formatEventProximity } from '../../utils/eventText';
+
+const EventDetailScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const shareCard = useShareCard();
+  const { openLink } = useExternalActions();
+  const query = useEvent(route.params.id);
+  if (!hasContent(query)) {
+    return <DetailStateScreen query={query} />;
+  }
+
+  const event = query.data;
+  const isOnSale = event.status === 'scheduled' && !event.isSoldOut;
+  const overline = joinDetails(
+    t(`events.kinds.${event.kind}`),
+    event.status === 'scheduled'
+      ? formatEventProximity(event, today)
+      : t(`events.badges.${event.status}`),
+  );
+
+  return (
+    <HeroScreen
+      image={{ imageUrl: event.imageUrl, recordId: event.id }}
+      heroContent={
+        <PosterText isHeading overline={overline} title={event.name} titleVariant="display" />
+      }
+      actions={
+        <>
+          <IconButton
+            variant="overlay"
+            icon="share-outline"
+            label={t('events.share')}
+            onPress={() => shareCard(buildEventShare(event))}
+          />
+          <FavouriteButton variant="overlay" targetType="event" target={event} />
+        </>
+      }
+      footer={
+        hasTicketLink(event) && (
+          <Button
+            variant={isOnSale ? 'primary' : 'outline'}
+            icon="ticket-outline"
+            title={t(isOnSale ? 'events.buyTickets' : 'events.viewTickets')}
+            onPress={() => openLink(event.ticketUrl)}
+          />
+        )
+      }
+    >
+      <RefreshNotice query={query} />
+      <EventFacts event={event} />
+      {Boolean(event.description) && <AppText selectable>{event.description}</AppText>}
+      {event.bands.length > 0 && <LineupSection bands={event.bands} />}
+    </HeroScreen>
+  );
+};
+
+export default EventDetailScreen;

@@ -1,0 +1,3 @@
+const FunHubScreen = () => null;
+
+export default FunHubScreen;
