@@ -24,6 +24,7 @@ const GUEST_OPERATIONS = [
   'getImage',
   'getNewsItem',
   'getQuote',
+  'getStatus',
   'getTriviaQuestions',
   'listBands',
   'listEvents',
