@@ -16,6 +16,8 @@ const removeQuery = (path) => path.split('?')[0];
 
 export const linking = {
   prefixes: ['estruendo://'],
+  // The Google sign-in adapter reads this link itself.
+  filter: (url) => !url.startsWith('estruendo://google-sign-in'),
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -17,6 +17,8 @@ const buildTextSchema = (minLength, maxLength) => ({
   transform: ['trim'],
   minLength,
   maxLength,
+  // Firestore refuses a lone surrogate, which cutting an emoji in half leaves.
+  pattern: '^[^\\ud800-\\udfff]*$',
 });
 
 /** Accepts null, which is also the value of an absent field. */

@@ -101,6 +101,7 @@ test('updateProfile keeps cityKey equal to the normalized city', async () => {
 });
 
 for (const [field, value, expectedCode] of [
+  ['displayName', 'ab\ud83e', 'invalid'],
   ['displayName', ' N ', 'tooShort'],
   ['displayName', '   ', 'required'],
   ['displayName', 'N'.repeat(31), 'tooLong'],
