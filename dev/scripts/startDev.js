@@ -1,6 +1,7 @@
 const os = require('node:os');
 const { parseArgs, styleText } = require('node:util');
 const { initializeApp } = require('firebase-admin/app');
+const { renderUnicodeCompact } = require('uqr');
 const { loadSampleData } = require('../sampleData/loadSampleData');
 const { TEST_LOGINS } = require('../sampleData/testLogins');
 const { findSignInCode } = require('../server/inbox');
@@ -41,6 +42,14 @@ ${styleText(['bold', 'magenta'], 'Estruendo is running.')} Ctrl-C stops it and s
                 Their sign-in codes appear here and in the inbox.
 `);
 
+// Expo prints no QR code in the headless mode that runExpo selects.
+const printQrCode = (host) => {
+  const url = `exp://${host}:${DEV_PORTS.app}`;
+  const qrCode = renderUnicodeCompact(url, { border: 2 });
+  console.log(qrCode.replaceAll(/.+/g, (row) => `  ${styleText(['whiteBright', 'bgBlack'], row)}`));
+  console.log(`  Scan it to open ${url} in Expo Go.\n`);
+};
+
 const startDev = async () => {
   const { phone: isForPhone } = parseArgs({ options: { phone: { type: 'boolean' } } }).values;
   const publicHost = isForPhone ? findNetworkHost() : LOOPBACK_HOST;
@@ -60,8 +69,10 @@ const startDev = async () => {
   initializeApp();
   await Promise.all([loadSampleData(new Date()), scheduleJobs()]);
   printSummary(publicHost);
+  if (isForPhone) {
+    printQrCode(publicHost);
+  }
 
-  // Expo owns the terminal from here: it shows the QR code, reads its shortcuts and exits on Ctrl-C.
   const expo = runExpo(
     'dev/frontend',
     ['start', '--port', String(DEV_PORTS.app), isForPhone ? '--lan' : '--localhost'],
