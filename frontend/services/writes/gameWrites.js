@@ -1,1 +1,38 @@
-export const GAME_WRITES = {};
+import { addDays } from '../../utils/dates';
+
+const estimateTriviaSummary = (profile, { score, date }) => {
+  const bestTriviaScore = Math.max(profile.bestTriviaScore ?? 0, score);
+  if (profile.lastTriviaDate >= date) {
+    return { ...profile, bestTriviaScore };
+  }
+  const previousStreak = profile.lastTriviaDate === addDays(date, -1) ? profile.triviaStreak : 0;
+  return { bestTriviaScore, triviaStreak: previousStreak + 1, lastTriviaDate: date };
+};
+
+// `preview` is the round's `{ score, date }`.
+const applyTriviaRound = (profile, { preview }, result) => {
+  const { bestTriviaScore, triviaStreak, lastTriviaDate } =
+    result ?? estimateTriviaSummary(profile, preview);
+  return { ...profile, bestTriviaScore, triviaStreak, lastTriviaDate };
+};
+
+const removeTestResult = (list, { input }) => ({
+  ...list,
+  pages: list.pages.map((page) => ({
+    ...page,
+    items: page.items.filter(({ id }) => id !== input.id),
+  })),
+});
+
+// `preview` is the TestResult.
+const addTestResult = (list, write, result = write.preview) => {
+  const [firstPage, ...otherPages] = removeTestResult(list, write).pages;
+  return { ...list, pages: [{ ...firstPage, items: [result, ...firstPage.items] }, ...otherPages] };
+};
+
+export const GAME_WRITES = {
+  submitTriviaRound: { updates: { getProfile: applyTriviaRound } },
+  voteBattle: {},
+  saveTestResult: { updates: { listTestResults: addTestResult }, invalidates: ['listTestResults'] },
+  deleteTestResult: { updates: { listTestResults: removeTestResult } },
+};

@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { View, useWindowDimensions } from 'react-native';
+import { RADII, SPACING, createUseStyles, useTheme } from '../../theme';
+import { formatCountry } from '../../utils/catalogueText';
+import AppText from '../ui/AppText';
+import Column from '../ui/Column';
+import Icon from '../ui/Icon';
+import Poster from '../ui/Poster';
+import PosterText from '../ui/PosterText';
+import Row from '../ui/Row';
+import Touchable from '../ui/Touchable';
+
+const POSTER_HEIGHT_RATIO = 0.36;
+const VERSUS_SIZE = 52;
+// The screen width that each letter of a word needs to fit in half of it, as a `headline`.
+const HEADLINE_WIDTH_PER_LETTER = 36;
+
+const Contender = ({ band, isSelected, onSelect }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { fontScale } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const maxWordLength = width / (HEADLINE_WIDTH_PER_LETTER * fontScale);
+  const hasLongWord = band.name.split(' ').some((word) => word.length > maxWordLength);
+  return (
+    <Column isFlexible>
+      <Touchable
+        label={t('battle.vote', { name: band.name })}
+        aria-selected={isSelected}
+        onPress={() => onSelect(band.id)}
+        style={styles.contender}
+      >
+        <Poster
+          image={{ imageUrl: band.imageUrl, recordId: band.id }}
+          minHeight={Math.round(height * POSTER_HEIGHT_RATIO)}
+          style={styles.contender}
+          contentStyle={styles.content}
+        >
+          {isSelected && (
+            <Row gap="xs">
+              <Icon name="checkmark-circle" size={16} color="onArtworkAccent" />
+              <AppText variant="overline" color="onArtworkAccent">
+                {t('battle.ownVote')}
+              </AppText>
+            </Row>
+          )}
+          <PosterText
+            title={band.name}
+            titleVariant={hasLongWord ? 'section' : 'headline'}
+            detail={formatCountry(band.country)}
+          />
+        </Poster>
+        {isSelected && <View style={styles.selection} />}
+      </Touchable>
+    </Column>
+  );
+};
+
+const BattlePair = ({ battle: { bandA, bandB }, winnerId, onSelect }) => {
+  const styles = useStyles();
+  return (
+    <Row isStackable style={styles.pair}>
+      <Contender band={bandA} isSelected={winnerId === bandA.id} onSelect={onSelect} />
+      <View aria-hidden style={styles.versus}>
+        <AppText variant="section" allowFontScaling={false}>
+          VS
+        </AppText>
+      </View>
+      <Contender band={bandB} isSelected={winnerId === bandB.id} onSelect={onSelect} />
+    </Row>
+  );
+};
+
+const useStyles = createUseStyles((colors) => ({
+  pair: { alignItems: 'stretch', gap: SPACING.md / 2 },
+  contender: { flexGrow: 1 },
+  content: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+  selection: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 3,
+    borderColor: colors.accent,
+    borderRadius: RADII.card,
+  },
+  versus: {
+    zIndex: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: VERSUS_SIZE,
+    height: VERSUS_SIZE,
+    margin: -VERSUS_SIZE / 2,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+}));
+
+export default BattlePair;

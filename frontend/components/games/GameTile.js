@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme';
+import AppText from '../ui/AppText';
+import Poster from '../ui/Poster';
+import Touchable from '../ui/Touchable';
+
+const GameTile = ({ title, artwork, onPress }) => (
+  <Touchable label={title} onPress={onPress} style={styles.tile}>
+    <Poster
+      image={{ artwork }}
+      minHeight={128}
+      fadeHeight={40}
+      style={styles.tile}
+      contentStyle={styles.content}
+    >
+      {/* A line per word at most: a word wider than the tile shrinks instead of breaking. */}
+      <AppText
+        variant="section"
+        color="onArtwork"
+        adjustsFontSizeToFit
+        numberOfLines={title.split(' ').length}
+      >
+        {title}
+      </AppText>
+    </Poster>
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1 },
+  content: { paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingBottom: SPACING.sm },
+});
+
+export default GameTile;

@@ -1,0 +1,80 @@
+import { PERSONALITY_TESTS } from '@estruendo/common/personalityTests';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '../../hooks/useServices';
+import DiscardChangesGuard from '../form/DiscardChangesGuard';
+import AnswerOption from '../games/AnswerOption';
+import Question from '../games/Question';
+import QuestionHeader from '../games/QuestionHeader';
+import Button from '../ui/Button';
+import Screen from '../ui/Screen';
+import ScrollContent from '../ui/ScrollContent';
+
+const SELECTED_MARK = { icon: 'checkmark-circle', color: 'accent' };
+
+/** Asks the questions of `testType` in order, then calls `onFinish(answers)`. */
+const TestQuestions = ({ testType, onFinish }) => {
+  const { t } = useTranslation();
+  const { device } = useAdapters();
+  const [answers, setAnswers] = useState([]);
+  const [questionIndex, setQuestionIndex] = useState(0);
+  const { questions } = PERSONALITY_TESTS[testType];
+  const { text, options } = t(`${testType}.questions.${questions[questionIndex].id}`, {
+    returnObjects: true,
+  });
+
+  const selectOption = (optionIndex) => {
+    device.playHaptic();
+    const nextAnswers = [...answers];
+    nextAnswers[questionIndex] = optionIndex;
+    if (questionIndex === questions.length - 1) {
+      onFinish(nextAnswers);
+    } else {
+      setAnswers(nextAnswers);
+      setQuestionIndex(questionIndex + 1);
+    }
+  };
+
+  const previousButton = (
+    <Button
+      variant="outline"
+      icon="arrow-back"
+      title={t('personality.previous')}
+      onPress={() => setQuestionIndex(questionIndex - 1)}
+    />
+  );
+
+  return (
+    <Screen hasGradient>
+      <QuestionHeader
+        questionIndex={questionIndex}
+        questionCount={questions.length}
+        segmentColors={Array(questionIndex + 1).fill('accent')}
+      />
+      <ScrollContent key={questionIndex} footer={questionIndex > 0 && previousButton}>
+        <Question overline={t(`${testType}.title`)} text={text}>
+          {options.map((option, index) => (
+            <AnswerOption
+              key={index}
+              index={index}
+              text={option}
+              role="radio"
+              aria-checked={answers[questionIndex] === index}
+              mark={answers[questionIndex] === index && SELECTED_MARK}
+              onPress={() => selectOption(index)}
+            />
+          ))}
+        </Question>
+      </ScrollContent>
+      <DiscardChangesGuard
+        hasChanges={answers.length > 0}
+        title={t('personality.leaveTitle')}
+        message={t('personality.leaveMessage')}
+        confirmTitle={t('games.leave')}
+        cancelTitle={t('games.keepPlaying')}
+      />
+    </Screen>
+  );
+};
+
+export default TestQuestions;

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useShareCard } from '../../hooks/useShareCard';
+import FadeIn from '../games/FadeIn';
+import Button from '../ui/Button';
+import Screen from '../ui/Screen';
+import ScrollContent from '../ui/ScrollContent';
+import StackHeader from '../ui/StackHeader';
+import ShareCard from './ShareCard';
+
+/** A game's outcome: the card of `share`, then `children`, the share button and `actions`. */
+const ShareCardScreen = ({ title, share, shareTitle, actions, children }) => {
+  const shareCard = useShareCard();
+  useAnnouncement(`${share.card.overline}: ${share.card.title}`);
+  const footer = (
+    <>
+      <Button icon="share-outline" title={shareTitle} onPress={() => shareCard(share)} />
+      {actions}
+    </>
+  );
+  return (
+    <Screen>
+      <StackHeader isClose title={title} />
+      <ScrollContent gap="md" footer={footer}>
+        <FadeIn style={styles.frame}>
+          <ShareCard {...share.card} style={styles.card} />
+        </FadeIn>
+        {children}
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1 },
+  card: { flexGrow: 1, minHeight: 0 },
+});
+
+export default ShareCardScreen;

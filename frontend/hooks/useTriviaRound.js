@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent, useReducer } from 'react';
+import { useTranslation } from 'react-i18next';
+import { buildRoundWrite, createRound, reduceRound } from '../utils/triviaRound';
+import { useAccountId } from './useAccountId';
+import { useAdapters } from './useServices';
+import { useSubmitWrite } from './useSubmitWrite';
+import { useWriteOutcome } from './useWriteOutcome';
+
+/** Plays `questions` once. A member's round is saved with its last answer. */
+export const useTriviaRound = (questions, timeLimitMs) => {
+  const { t } = useTranslation();
+  const { device } = useAdapters();
+  const isMember = useAccountId() !== null;
+  const submitWrite = useSubmitWrite();
+  const getNowMs = () => device.getNow().getTime();
+  const [round, dispatch] = useReducer(reduceRound, null, () =>
+    createRound({ id: device.createId(), questions, timeLimitMs, nowMs: getNowMs() }),
+  );
+  const saveOutcome = useWriteOutcome(round.id);
+
+  const saveRound = () => submitWrite(buildRoundWrite(round), t('trivia.signInReason'));
+
+  const saveMemberRound = useEffectEvent(() => isMember && saveRound());
+  useEffect(() => {
+    if (round.finishedAt) {
+      saveMemberRound();
+    }
+  }, [round.finishedAt]);
+
+  const answerQuestion = (optionIndex) => {
+    device.playHaptic();
+    dispatch({ type: 'answer', optionIndex, nowMs: getNowMs() });
+  };
+
+  const advanceQuestion = () => dispatch({ type: 'advance', nowMs: getNowMs() });
+
+  return { round, saveOutcome, answerQuestion, advanceQuestion, saveRound };
+};

@@ -1,0 +1,89 @@
+import { SECOND_MS } from '@estruendo/common/durations';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import GameStateScreen from '../../components/games/GameStateScreen';
+import TriviaIntro from '../../components/trivia/TriviaIntro';
+import TriviaRound from '../../components/trivia/TriviaRound';
+import Button from '../../components/ui/Button';
+import DetailStateScreen from '../../components/ui/DetailStateScreen';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { usePreference } from '../../hooks/usePreference';
+import { useTriviaQuestions } from '../../hooks/useTrivia';
+
+const TIME_LIMIT_MS = 20 * SECOND_MS;
+const EXTENDED_TIME_LIMIT_MS = 60 * SECOND_MS;
+
+const TriviaScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const [isTimerExtended] = usePreference('isTriviaTimerExtended');
+  const timeLimitMs = isTimerExtended ? EXTENDED_TIME_LIMIT_MS : TIME_LIMIT_MS;
+  const [mode, otherMode] =
+    route.params?.mode === 'random' ? ['random', 'daily'] : ['daily', 'random'];
+  const query = useTriviaQuestions(mode);
+  const isOtherModeCached = useTriviaQuestions(otherMode, { enabled: false }).isPlayable;
+  // A copy, so that neither a refetch nor midnight changes the round in progress.
+  const [questionSet, setQuestionSet] = useState(null);
+
+  const playAgain = () => {
+    navigation.setParams({ mode: 'random' });
+    setQuestionSet(null);
+  };
+  const otherModeAction = {
+    title: t(`trivia.modes.${otherMode}.action`),
+    onPress: () => navigation.setParams({ mode: otherMode }),
+  };
+  const gameTitle = t('games.tiles.trivia');
+
+  if (questionSet) {
+    return (
+      <TriviaRound questionSet={questionSet} timeLimitMs={timeLimitMs} onPlayAgain={playAgain} />
+    );
+  }
+  if (query.isPlayable) {
+    const footer = (
+      <>
+        <Button
+          title={t('trivia.start')}
+          icon="play"
+          onPress={() => setQuestionSet(query.consumeQuestions())}
+        />
+        <Button variant="outline" {...otherModeAction} />
+      </>
+    );
+    return (
+      <TriviaIntro
+        key={mode}
+        mode={mode}
+        date={query.data.date}
+        timeLimitMs={timeLimitMs}
+        footer={footer}
+      />
+    );
+  }
+  if (query.data) {
+    return (
+      <GameStateScreen
+        gameTitle={gameTitle}
+        artwork="amplifier-violet"
+        title={t('trivia.emptyTitle')}
+        message={t('trivia.emptyMessage')}
+        action={{ title: t('games.chooseOther'), onPress: navigation.goBack }}
+      />
+    );
+  }
+  if (isOffline && isOtherModeCached) {
+    return (
+      <GameStateScreen
+        gameTitle={gameTitle}
+        artwork="lightning-cobalt"
+        title={t('offline.title')}
+        message={t(`trivia.modes.${mode}.offlineMessage`)}
+        action={otherModeAction}
+      />
+    );
+  }
+  return <DetailStateScreen query={query} title={gameTitle} />;
+};
+
+export default TriviaScreen;
