@@ -12,13 +12,11 @@ const LONG_TITLE =
 
 const replaceWithAwkwardNews = async (app) => {
   const { items } = await guest.call('listNews');
-  const awkwardItems = items
-    .slice(0, 4)
-    .map((item) => ({
-      ...item,
-      title: LONG_TITLE,
-      imageUrl: 'https://blog.example.com/missing.jpg',
-    }));
+  const awkwardItems = items.slice(0, 4).map((item) => ({
+    ...item,
+    title: LONG_TITLE,
+    imageUrl: 'https://blog.example.com/missing.jpg',
+  }));
   app.replaceResponse('listNews', { items: awkwardItems, nextCursor: null });
   app.replaceResponse('getNewsItem', awkwardItems[0]);
 };

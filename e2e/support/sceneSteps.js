@@ -12,6 +12,11 @@ const fillSearchField =
     page.getByRole('searchbox').fill(text);
 
 const goOfflineWhenIdle = async (app) => {
+  await app.page.getByRole('button').first().waitFor();
+  await app.page
+    .getByRole('progressbar', { name: 'Cargando', exact: true })
+    .first()
+    .waitFor({ state: 'hidden' });
   await app.waitForIdle();
   await app.goOffline();
 };

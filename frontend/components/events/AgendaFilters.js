@@ -40,18 +40,18 @@ const AgendaFilters = () => {
         value={filters.genre}
         onChange={(genre) => changeFilters({ genre })}
       />
-      <FilterChip
-        name={t('filters.date')}
-        options={DATE_PERIODS.map((value) => ({ value, title: t(`filters.periods.${value}`) }))}
-        value={filters.period}
-        onChange={(period) => changeFilters({ period })}
-      />
       <Chip
         role="checkbox"
         title={t('filters.favouritesOnly')}
         icon={filters.favouritesOnly ? 'heart' : 'heart-outline'}
         isSelected={filters.favouritesOnly}
         onPress={toggleFavouritesOnly}
+      />
+      <FilterChip
+        name={t('filters.date')}
+        options={DATE_PERIODS.map((value) => ({ value, title: t(`filters.periods.${value}`) }))}
+        value={filters.period}
+        onChange={(period) => changeFilters({ period })}
       />
     </ChipRow>
   );

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   },
   inset: { paddingHorizontal: SPACING.xl },
   title: { marginTop: SPACING.md },
-  action: { marginTop: SPACING.lg, minWidth: 152 },
+  action: { marginTop: SPACING.lg, minWidth: 152, paddingHorizontal: SPACING.xl },
 });
 
 export default StateView;

@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+import { pressControl, renderApp } from '../support/renderApp';
+import { buildTestEvent } from '../support/testRecords';
+
+const TICKET_URL = 'https://entradas.example.com/gira';
+
+const renderEvent = (fields) =>
+  renderApp({
+    path: 'events/gira-hierro',
+    responses: { getEvent: buildTestEvent({ ticketUrl: TICKET_URL, ...fields }) },
+  });
+
+test('an event without endsAt goes to the calendar for three hours, in its own time zone', async () => {
+  const { adapters } = await renderEvent({
+    timeZone: 'America/Lima',
+    startsAt: '2027-05-16T02:00:00.000Z',
+    startOffsetMinutes: -300,
+  });
+
+  await pressControl('Añadir al calendario');
+
+  expect(adapters.calendar.addEntry).toHaveBeenCalledWith(
+    expect.objectContaining({
+      startDate: new Date('2027-05-16T02:00:00Z'),
+      endDate: new Date('2027-05-16T05:00:00Z'),
+      timeZone: 'America/Lima',
+    }),
+  );
+});
+
+test('a denied calendar permission is explained', async () => {
+  const { adapters } = await renderEvent();
+  adapters.calendar.addEntry.mockResolvedValue('denied');
+
+  await pressControl('Añadir al calendario');
+
+  expect(
+    screen.getByText('Permite el acceso al calendario en los ajustes del sistema.'),
+  ).toBeVisible();
+});
+
+test('"Comprar entradas" opens the ticket link', async () => {
+  const { adapters } = await renderEvent();
+
+  await pressControl('Comprar entradas');
+
+  expect(adapters.browser.openPage).toHaveBeenCalledWith(TICKET_URL);
+});
+
+test('a cancelled event offers no tickets', async () => {
+  await renderEvent({ status: 'cancelled' });
+
+  expect(screen.getByText('Cancelado')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /entradas/ })).toBeNull();
+});
+
+test('a postponed event has no date and no calendar action', async () => {
+  await renderEvent({ status: 'postponed' });
+
+  expect(screen.getByText('Aplazado, sin nueva fecha')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Añadir al calendario' })).toBeNull();
+});
+
+test('a render error shows the recovery screen', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+  await renderEvent({ startsAt: 'not an instant' });
+
+  expect(screen.getByRole('button', { name: 'Volver a empezar' })).toBeVisible();
+});
