@@ -29,7 +29,7 @@ export const sharing = {
   shareFile: async ({ fileName, mimeType, text }) => {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
-    await file.write(text);
+    file.write(text);
     await shareAsync(file.uri, { mimeType });
   },
 };

@@ -20,10 +20,10 @@ export const startBrowserApp = () => {
   if (fontScale > 0) {
     simulateFontScale(fontScale);
   }
-  // A phone draws no focus ring inside a text field.
+  // On a phone, a text field has no focus ring and a multiline one grows with its text.
   document.head.insertAdjacentHTML(
     'beforeend',
-    '<style>input, textarea { outline: none; }</style>',
+    '<style>input, textarea { outline: none; } textarea { field-sizing: content; }</style>',
   );
 
   const config = buildEmulatorConfig(hostname);
