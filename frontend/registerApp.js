@@ -6,6 +6,7 @@ import { createServices } from './services';
 export const registerApp = ({ config, adapters }) => {
   adapters.device.keepSplashScreen();
   const services = createServices({ config, adapters });
+  adapters.pushGateway.onReceive(services.notifications.runBackgroundTask);
   const Root = () => <App services={services} />;
   registerRootComponent(Root);
   return services;

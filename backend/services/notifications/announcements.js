@@ -65,6 +65,7 @@ const buildEventAnnouncement = ({ before, after }) => {
       ...classification,
       eventId: event.id,
       bandId: null,
+      imageUrl: event.imageUrl,
       event: summarizeEvent(event),
       previousEvent: before && summarizeEvent(before),
       addedBands: summarizeBands(addedBands),

@@ -26,7 +26,10 @@ const buildContent = (announcement, favouriteBandIds) =>
 
 test('a notification holds what changed, with the old and new dates and offsets', () => {
   const before = buildEvent(['a', 'b']);
-  const after = buildEvent(['a', 'c'], { startsAt: '2027-04-02T19:00:00Z' });
+  const after = buildEvent(['a', 'c'], {
+    startsAt: '2027-04-02T19:00:00Z',
+    imageUrl: 'getImage?id=cartel',
+  });
   const expectedEventFields = {
     name: 'Gira Hierro y Ceniza',
     kind: 'concert',
@@ -43,6 +46,7 @@ test('a notification holds what changed, with the old and new dates and offsets'
     reason: 'favouriteBand',
     eventId: 'gira',
     bandId: null,
+    imageUrl: 'getImage?id=cartel',
     changedFields: ['startsAt', 'lineup'],
     event: {
       ...expectedEventFields,

@@ -1,1 +1,3 @@
-export const NOTIFICATION_SCREENS = [];
+import InboxScreen from '../../screens/profile/InboxScreen';
+
+export const NOTIFICATION_SCREENS = [{ name: 'Inbox', component: InboxScreen, path: 'inbox' }];

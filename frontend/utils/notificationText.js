@@ -1,0 +1,138 @@
+import { getEventDates } from '@estruendo/common/events';
+import i18n from '../locales';
+import { joinDetails } from './catalogueText';
+import { formatAtOffset, formatDate, isSameYear } from './dates';
+import { formatEventTime, formatShortEventDate } from './eventText';
+
+const CHANGE_LABELS = {
+  venue: 'venueChanged',
+  city: 'venueChanged',
+  lineup: 'lineupChanged',
+  endsAt: 'scheduleChanged',
+};
+
+const translate = (key, values) => i18n.t(`notifications.${key}`, values);
+
+const formatBandNames = ({ count, names }) => {
+  if (count > names.length) {
+    const otherCount = count - names.length;
+    return i18n.t('events.lineupWithMore', { names: names.join(', '), otherCount });
+  }
+  return count === 1
+    ? names[0]
+    : translate('nameList', { names: names.slice(0, -1).join(', '), lastName: names[count - 1] });
+};
+
+const describeBands = (key, bands) =>
+  bands.count > 0 && translate(key, { count: bands.count, names: formatBandNames(bands) });
+
+export const formatVenue = ({ venue, city }) => `${venue}, ${city}`;
+
+/** Returns "Vie 5 mar · 21:00", with the year if it is not that of `createdAt`. */
+const formatStart = (event, createdAt) => {
+  const { firstDate } = getEventDates(event);
+  const formatName = isSameYear(firstDate, createdAt) ? 'shortWeekday' : 'shortDate';
+  return joinDetails(formatDate(firstDate, formatName), formatEventTime(event));
+};
+
+const describeEnd = ({ endsAt, endOffsetMinutes }) => {
+  const formatEnd = (formatName) => formatAtOffset(endsAt, endOffsetMinutes, formatName);
+  return endsAt
+    ? translate('newEnd', { date: joinDetails(formatEnd('shortWeekday'), formatEnd('time')) })
+    : translate('noEnd');
+};
+
+const describeDateAndVenue = ({ event, createdAt }) => {
+  const isThisYear = isSameYear(getEventDates(event).firstDate, createdAt);
+  const date = isThisYear ? formatShortEventDate(event) : formatStart(event, createdAt);
+  return joinDetails(event.status === 'postponed' ? translate('noDate') : date, formatVenue(event));
+};
+
+/** Describes the changes that a notification's kind does not imply. */
+const describeChanges = ({ event, previousEvent, changedFields, addedBands, removedBands }) => {
+  const hasChanged = (field) => changedFields.includes(field);
+  return [
+    (hasChanged('venue') || hasChanged('city')) &&
+      translate('moved', {
+        from: hasChanged('city') ? formatVenue(previousEvent) : previousEvent.venue,
+        to: hasChanged('city') ? formatVenue(event) : event.venue,
+      }),
+    hasChanged('endsAt') && !hasChanged('startsAt') && describeEnd(event),
+    describeBands('addedBands', addedBands),
+    describeBands('removedBands', removedBands),
+  ];
+};
+
+const describeUpdate = (notification, labelName = notification.kind) => ({
+  label: translate(`labels.${labelName}`),
+  subject: notification.event.name,
+  lines: [...describeChanges(notification), describeDateAndVenue(notification)],
+});
+
+const describeRelease = ({ kind, release }) => ({
+  label: translate(`labels.${kind}`),
+  subject: translate('releaseSubject', { title: release.title, bandName: release.bandName }),
+  lines: [translate('releaseDate', { date: formatDate(release.releaseDate, 'date') })],
+});
+
+const DESCRIBERS = {
+  newEvent: (notification) => ({
+    label: translate(
+      notification.reason === 'city' ? 'labels.newInCity' : `labels.${notification.event.kind}`,
+    ),
+    subject: notification.event.name,
+    lines: [
+      describeBands('withBands', notification.favouriteBands),
+      describeDateAndVenue(notification),
+    ],
+  }),
+  newEvents: (notification) => ({
+    label: translate('labels.newEvents', { eventCount: notification.eventCount }),
+    subject: notification.bandId
+      ? formatBandNames(notification.favouriteBands)
+      : i18n.t('events.lineupWithMore', {
+          names: notification.event.name,
+          otherCount: notification.eventCount - 1,
+        }),
+    lines: [
+      !notification.bandId && describeBands('withBands', notification.favouriteBands),
+      translate('firstDate', { details: describeDateAndVenue(notification) }),
+    ],
+  }),
+  eventRescheduled: (notification) => {
+    const { event, previousEvent, createdAt } = notification;
+    const details = joinDetails(formatStart(event, createdAt), formatVenue(event));
+    const isSameDate = getEventDates(event).firstDate === getEventDates(previousEvent).firstDate;
+    return {
+      ...describeUpdate(notification, isSameDate ? 'scheduleChanged' : 'eventRescheduled'),
+      lines: [
+        translate('currentDate', { details }),
+        translate('previousDate', { date: formatStart(previousEvent, createdAt) }),
+        ...describeChanges(notification),
+      ],
+    };
+  },
+  eventChanged: (notification) => {
+    const labelNames = new Set(notification.changedFields.map((field) => CHANGE_LABELS[field]));
+    return describeUpdate(notification, labelNames.size === 1 ? [...labelNames][0] : undefined);
+  },
+  eventPostponed: describeUpdate,
+  eventCancelled: describeUpdate,
+  eventRestored: describeUpdate,
+  newRelease: describeRelease,
+  releaseRescheduled: describeRelease,
+};
+
+// A newer backend may send a kind that this version does not know.
+const describeUnknownKind = ({ event }) => ({
+  label: translate('labels.unknown'),
+  subject: event?.name ?? translate('unknownSubject'),
+  lines: [],
+});
+
+/** Words `notification` in the app's language: what happened, to what, and `lines` of detail. */
+export const describeNotification = (notification) => {
+  const describe = DESCRIBERS[notification.kind] ?? describeUnknownKind;
+  const { label, subject, lines } = describe(notification);
+  return { label, subject, lines: lines.filter(Boolean) };
+};
