@@ -6,6 +6,7 @@ import { ShareCardContext } from '../../hooks/useShareCard';
 import { useToast } from '../../hooks/useToast';
 import { createUseStyles } from '../../theme';
 import { FontScalingContext } from '../ui/AppText';
+import DarkScheme from '../ui/DarkScheme';
 import ShareCard, { SHARE_CARD_SIZE } from './ShareCard';
 
 // After this long, a card whose image is still downloading is shared with its placeholder.
@@ -61,7 +62,9 @@ const ShareCardProvider = ({ children }) => {
   );
   return (
     <ShareCardContext value={shareCard}>
-      {request && <CardCapture {...request} onFinish={() => setRequest(null)} />}
+      <DarkScheme>
+        {request && <CardCapture {...request} onFinish={() => setRequest(null)} />}
+      </DarkScheme>
       <View style={styles.app}>{children}</View>
     </ShareCardContext>
   );

@@ -1,0 +1,49 @@
+const { LONG_QUOTE, SHORT_QUESTIONS } = require('../support/gameRecords');
+const {
+  captureShare,
+  completePersonalityTest,
+  playTriviaRound,
+  signInAsPlayer,
+} = require('../support/gameSteps');
+const { chainSteps } = require('../support/sceneSteps');
+
+/** Presses the share button `name`, then replaces the app with the picture that it shared. */
+const showSharedImage = (name) => async (app) => {
+  const { imageDataUrl } = await captureShare(app, name);
+  await app.page.locator('#root').evaluate((root, url) => {
+    root.style.display = 'none';
+    root.insertAdjacentHTML('afterend', `<img src="${url}" width="100%">`);
+  }, imageDataUrl);
+};
+
+module.exports = [
+  {
+    name: 'achievement',
+    path: '/profile',
+    prepare: signInAsPlayer,
+    show: showSharedImage('Compartir logro'),
+  },
+  {
+    name: 'trivia',
+    path: '/trivia/daily',
+    prepare: (app) =>
+      app.replaceResponse('getTriviaQuestions', { questions: SHORT_QUESTIONS, date: '2027-01-08' }),
+    show: chainSteps(
+      (app) => playTriviaRound(app, SHORT_QUESTIONS, [4, 8]),
+      showSharedImage('Compartir logro'),
+    ),
+  },
+  {
+    name: 'test-result',
+    path: '/tests/whichBand',
+    show: chainSteps(completePersonalityTest, showSharedImage('Compartir')),
+  },
+  {
+    name: 'long-quote',
+    path: '/quote',
+    prepare: (app) => app.replaceResponse('getQuote', LONG_QUOTE),
+    show: showSharedImage('Compartir'),
+  },
+  { name: 'event', path: '/events/cumbre-de-acero', show: showSharedImage('Compartir evento') },
+  { name: 'band', path: '/bands/yunque-negro', show: showSharedImage('Compartir banda') },
+];
