@@ -15,12 +15,11 @@ const initializePage = ({ ports, preferences }) => {
 const setNavigatorOnline = (isOnline) => {
   sessionStorage.isOnline = isOnline;
   window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
-  // In Chromium, NetInfo listens to this event only.
-  navigator.connection.dispatchEvent(new Event('change'));
 };
 
 const signInWithCustomToken = async (customToken) => {
-  const { adapters, session } = globalThis.estruendoServices;
+  const { adapters, restore, session } = globalThis.estruendoServices;
+  await restore();
   await session.signIn(await adapters.auth.signInWithCustomToken(customToken));
 };
 
