@@ -13,6 +13,7 @@ module.exports = createFunctions({
     getClientIp: (request) => request.ip ?? 'unknown',
     hashKey: getRequiredSetting('HASH_KEY'),
     ipLimits: IP_LIMITS,
+    supportEmail: getRequiredSetting('SUPPORT_EMAIL'),
     feedClient: createFeedClient(getRequiredSetting('NEWS_FEED_URL')),
     mailer: createSmtpMailer({
       url: getRequiredSetting('SMTP_URL'),

@@ -16,6 +16,7 @@ const ROUTES = [
   ...require('./searchRoutes'),
   ...require('./signInRoutes'),
   ...require('./profileRoutes'),
+  ...require('./privacyRoutes'),
   ...require('./favouriteRoutes'),
   ...require('./imageRoutes'),
   ...require('./notificationRoutes'),

@@ -26,6 +26,7 @@ const createDependencies = () => ({
   getClientIp: () => CLIENT_IP,
   ipLimits: mapValues(IP_LIMITS, (limit) => limit * IP_LIMIT_FACTOR),
   hashKey: 'estruendo-development-hash-key',
+  supportEmail: 'soporte@estruendo.test',
   feedClient: createFeedClient(getRequiredSetting('NEWS_FEED_URL')),
   mailer: createSmtpMailer({
     url: getRequiredSetting('SMTP_URL'),

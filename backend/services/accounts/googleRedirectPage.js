@@ -1,5 +1,5 @@
-const { createHash } = require('node:crypto');
 const { GOOGLE_RETURN_URL } = require('@estruendo/common/googleSignIn');
+const { buildContentSecurityPolicy } = require('../../utils/contentSecurityPolicy');
 
 const LINK_TEXT_BY_LANGUAGE = { es: 'Volver a Estruendo', en: 'Back to Estruendo' };
 
@@ -17,14 +17,7 @@ const STYLE = `
   a { padding: 1rem 1.5rem; background: CanvasText; color: Canvas; text-decoration: none; }
 `;
 
-const toHashSource = (text) => `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
-
-const CONTENT_SECURITY_POLICY = [
-  "default-src 'none'",
-  "frame-ancestors 'none'",
-  `script-src ${toHashSource(SCRIPT)}`,
-  `style-src ${toHashSource(STYLE)}`,
-].join('; ');
+const CONTENT_SECURITY_POLICY = buildContentSecurityPolicy({ script: SCRIPT, style: STYLE });
 
 const buildGoogleRedirectPage = (language) => `<!doctype html>
 <html lang="${language}">

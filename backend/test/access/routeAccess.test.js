@@ -13,6 +13,8 @@ const { setUpTestApi } = require('../support/testApi');
 
 const api = setUpTestApi(createAccountDependencies);
 
+const PAGE_OPERATIONS = ['getAccountDeletionPage', 'getGoogleRedirect', 'getPrivacyPage'];
+
 const GUEST_OPERATIONS = [
   'generateAiResponse',
   'getBand',
@@ -20,11 +22,11 @@ const GUEST_OPERATIONS = [
   'getBattle',
   'getEvent',
   'getEventFilters',
-  'getGoogleRedirect',
   'getImage',
   'getNewsItem',
   'getQuote',
   'getStatus',
+  'getSupportContact',
   'getTriviaQuestions',
   'listBands',
   'listEvents',
@@ -100,12 +102,12 @@ const assertAccessGranted = async (client, operation) => {
 test('every route is in exactly one access list', () => {
   assert.deepEqual(
     ROUTES.map((route) => route.name).sort(),
-    [...GUEST_OPERATIONS, ...TOKEN_OPERATIONS].sort(),
+    [...PAGE_OPERATIONS, ...GUEST_OPERATIONS, ...TOKEN_OPERATIONS].sort(),
   );
 });
 
 test('a guest has access to every guest operation that returns JSON', async () => {
-  for (const operation of GUEST_OPERATIONS.filter((name) => name !== 'getGoogleRedirect')) {
+  for (const operation of GUEST_OPERATIONS) {
     await assertAccessGranted(api.guest, operation);
   }
 });
