@@ -2,9 +2,10 @@ import { isReadOperation } from '@estruendo/common/operations';
 import { isCancel } from 'axios';
 import { ApiError } from './ApiError';
 
+// axios leaves a body that it cannot parse, such as a truncated one, as a string.
 const isApiResponse = ({ status, headers, data }) =>
   status === 200
-    ? String(headers['content-type']).includes('application/json')
+    ? String(headers['content-type']).includes('application/json') && typeof data !== 'string'
     : typeof data?.error?.code === 'string';
 
 /**

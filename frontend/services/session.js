@@ -55,16 +55,17 @@ export const createSession = ({
     watchAuth();
   };
 
-  /** Completes a sign-in once the auth adapter has resolved to `accountId`. */
+  /** Completes a sign-in once the auth adapter has given `accountId`. Resolves to the profile. */
   const signIn = async (accountId) => {
     try {
-      await api.call('initializeProfile', {}, { accountId });
+      const profile = await api.call('initializeProfile', {}, { accountId });
       await storedAccountId.write(accountId);
+      await openAccount(accountId);
+      return profile;
     } catch (error) {
       await auth.signOut();
       throw error;
     }
-    await openAccount(accountId);
   };
 
   /** Removes the account from the phone, its pending writes included. */

@@ -4,11 +4,17 @@ import {
   selectPendingWrites,
   setPendingWrites,
 } from '../store/pendingWritesSlice';
-import { isFinalRefusal } from './ApiError';
+import { ApiError, isFinalRefusal } from './ApiError';
 import { createRetryTimer } from './retryTimer';
 import { createStoredValue } from './storedValue';
 
 const MAX_RETRY_DELAY_MS = 60_000;
+
+// Android's AsyncStorage stores a value above 2 MB but cannot read it back.
+const MAX_QUEUE_BYTES = 1_500_000;
+
+const exceedsCapacity = (writes) =>
+  new TextEncoder().encode(JSON.stringify(writes)).length > MAX_QUEUE_BYTES;
 
 /**
  * One account's writes, stored before they are sent and sent one at a time, in order. A write is
@@ -39,10 +45,19 @@ export const createWriteQueue = ({
   };
 
   const sendWrite = (write) =>
-    api.call(write.operation, write.input, { timeZone: write.timeZone }).then(
+    api.call(write.operation, write.input, { accountId, timeZone: write.timeZone }).then(
       (result) => ({ result }),
       (error) => ({ error }),
     );
+
+  // The server has decided, so a failing handler must neither repeat the write nor block the rest.
+  const reportOutcome = async (write, { result, error }) => {
+    try {
+      await (error ? onRefusal(write, error) : onSuccess(write, result));
+    } catch (handlerError) {
+      console.error(`The outcome handler of ${write.operation} failed`, handlerError);
+    }
+  };
 
   const sendPendingWrites = async () => {
     while (getWrites().length > 0) {
@@ -64,7 +79,7 @@ export const createWriteQueue = ({
       }
 
       retryTimer.reset();
-      await (error ? onRefusal(write, error) : onSuccess(write, result));
+      await reportOutcome(write, { result, error });
       if (isPending()) {
         applyAndSave(removePendingWrite(write.id));
       }
@@ -85,16 +100,20 @@ export const createWriteQueue = ({
     if (!accountId) {
       throw new Error(`${operation} cannot be queued without a signed-in account`);
     }
-    applyAndSave(
-      addPendingWrite({
-        id: device.createId(),
-        operation,
-        input,
-        preview,
-        timeZone: device.getTimeZone(),
-        createdAt: device.getNow().toISOString(),
-      }),
-    );
+    const write = {
+      id: device.createId(),
+      operation,
+      input,
+      preview,
+      timeZone: device.getTimeZone(),
+      createdAt: device.getNow().toISOString(),
+    };
+    if (exceedsCapacity([...getWrites(), write])) {
+      const message = `${operation} would take the queue above ${MAX_QUEUE_BYTES} bytes`;
+      reportOutcome(write, { error: new ApiError({ code: 'queueFull', message }) });
+      return;
+    }
+    applyAndSave(addPendingWrite(write));
     latestSave.then(replay);
   };
 
@@ -115,7 +134,7 @@ export const createWriteQueue = ({
     const queue = await storedQueue.read();
     if (queue?.accountId === nextAccountId) {
       store.dispatch(setPendingWrites(queue.writes));
-    } else {
+    } else if (queue) {
       await clear().catch(onStorageError);
     }
     accountId = nextAccountId;

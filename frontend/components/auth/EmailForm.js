@@ -1,0 +1,55 @@
+import { requestSignInCodeSchema } from '@estruendo/common/schemas/signIn';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useCodeRequest } from '../../hooks/useSignIn';
+import FormTextField from '../form/FormTextField';
+import Button from '../ui/Button';
+import Column from '../ui/Column';
+import SignInError from './SignInError';
+
+const EmailForm = ({ ref }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const codeRequest = useCodeRequest();
+  const openCodeScreen = (email, resendAtMs) =>
+    navigation.navigate('SignInCode', { email, resendAtMs });
+  const form = useSchemaForm({
+    schema: requestSignInCodeSchema,
+    defaultValues: { email: '' },
+    onSubmit: ({ email }) =>
+      codeRequest.mutate(email, { onSuccess: (resendAtMs) => openCodeScreen(email, resendAtMs) }),
+  });
+
+  return (
+    <Column ref={ref} collapsable={false} gap="md">
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('signIn.email')}
+        placeholder={t('signIn.emailPlaceholder')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={codeRequest.isPending ? undefined : form.submit}
+      />
+      <SignInError error={codeRequest.error} />
+      <Button
+        title={t('signIn.sendCode')}
+        isLoading={codeRequest.isPending}
+        onPress={form.submit}
+      />
+      {codeRequest.error?.code === 'rateLimited' && (
+        <Button
+          variant="subtle"
+          title={t('signIn.enterExistingCode')}
+          onPress={() => openCodeScreen(codeRequest.variables, codeRequest.resendAtMs)}
+        />
+      )}
+    </Column>
+  );
+};
+
+export default EmailForm;

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SCREEN_PADDING, SPACING, useTheme } from '../../theme';
+import AppText from '../ui/AppText';
+import Avatar from '../ui/Avatar';
+import Touchable from '../ui/Touchable';
+
+const IMAGE_SIZE = 76;
+
+const BandCarousel = ({ bands }) => {
+  const navigation = useNavigation();
+  const { fontScale } = useTheme();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.carousel}
+      contentContainerStyle={styles.content}
+    >
+      {bands.map((band) => (
+        <Touchable
+          key={band.id}
+          label={band.name}
+          onPress={() => navigation.push('BandDetail', { id: band.id })}
+          style={[styles.band, { width: IMAGE_SIZE * Math.max(fontScale, 1) }]}
+        >
+          <Avatar imageUrl={band.imageUrl} recordId={band.id} size={IMAGE_SIZE} />
+          <AppText variant="label" align="center" maxLineCount={2}>
+            {band.name}
+          </AppText>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  carousel: { marginHorizontal: -SCREEN_PADDING },
+  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.xs },
+  band: { alignItems: 'center', gap: SPACING.xs },
+});
+
+export default BandCarousel;
