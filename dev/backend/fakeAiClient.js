@@ -6,6 +6,7 @@ const intersection = require('lodash/intersection');
 const shuffle = require('lodash/shuffle');
 const sortBy = require('lodash/sortBy');
 const SAMPLE_BANDS = require('../data/bands.json');
+const { findOverrideClient } = require('./fakeAiOverride');
 const { SONG_TITLES, TEXTS_BY_LANGUAGE } = require('./fakeAiTexts');
 
 // Long enough to see each screen's loading state.
@@ -101,6 +102,10 @@ const buildOutput = (data, texts) => {
 
 const createFakeAiClient = () => ({
   completeChat: async ({ messages, signal }) => {
+    const overrideClient = await findOverrideClient();
+    if (overrideClient) {
+      return overrideClient.completeChat({ messages, signal });
+    }
     const language = messages[0].content.includes('Write in English') ? 'en' : 'es';
     const output = buildOutput(JSON.parse(messages.at(-1).content), TEXTS_BY_LANGUAGE[language]);
     return sleep(RESPONSE_DELAY_MS, JSON.stringify(output), { signal });

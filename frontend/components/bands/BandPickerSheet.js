@@ -6,6 +6,7 @@ import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
+import ErrorNotice from '../ui/ErrorNotice';
 import ListRow from '../ui/ListRow';
 import OptionRow from '../ui/OptionRow';
 import QueryState, { hasContent } from '../ui/QueryState';
@@ -42,10 +43,18 @@ const EmptyState = ({ query, searchText }) => {
 
 /**
  * Calls `onSelect(band)` with a catalogue band. With `selectedId` or no selection it then closes;
- * with `selectedIds` it stays open, and `onSelect` also receives a band that is being unchecked.
+ * with `selectedIds` it stays open, shows `error`, and also passes a band that is being unchecked.
  * `onCreate(searchText)` adds a row that creates a band, and leaves closing to the caller.
  */
-const BandPickerSheet = ({ title, selectedId, selectedIds, onSelect, onCreate, onClose }) => {
+const BandPickerSheet = ({
+  title,
+  selectedId,
+  selectedIds,
+  error,
+  onSelect,
+  onCreate,
+  onClose,
+}) => {
   const { t } = useTranslation();
   const { fieldProps, searchText } = useSearchField();
   const query = useBandOptions(searchText);
@@ -67,7 +76,14 @@ const BandPickerSheet = ({ title, selectedId, selectedIds, onSelect, onCreate, o
     <Sheet
       isTall
       title={title ?? t('bandPicker.title')}
-      footer={isMultiple && <Button title={t('bandPicker.done')} onPress={onClose} />}
+      footer={
+        isMultiple && (
+          <>
+            <ErrorNotice message={error} />
+            <Button title={t('bandPicker.done')} onPress={onClose} />
+          </>
+        )
+      }
       onClose={onClose}
     >
       <SearchField label={t('bands.searchLabel')} {...fieldProps} />

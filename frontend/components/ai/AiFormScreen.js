@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAccountId } from '../../hooks/useAccountId';
+import { getAiErrorMessage, isDailyLimitError } from '../../utils/aiErrors';
+import AppText from '../ui/AppText';
+import Button from '../ui/Button';
+import ErrorNotice from '../ui/ErrorNotice';
+import Poster from '../ui/Poster';
+import PosterText from '../ui/PosterText';
+import Screen from '../ui/Screen';
+import ScrollContent from '../ui/ScrollContent';
+import StackHeader from '../ui/StackHeader';
+import AiConsentSheet from './AiConsentSheet';
+import AiOfflineNotice from './AiOfflineNotice';
+
+const RequestStatus = ({ request: { data, error, reset } }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isGuest = useAccountId() === null;
+
+  const openSignIn = () => {
+    reset();
+    navigation.navigate('SignIn', { reason: t('ai.quotaSignInReason') });
+  };
+
+  if (data) {
+    return (
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('ai.remainingMessages', { count: data.remainingMessageCount })}
+      </AppText>
+    );
+  }
+  return (
+    <ErrorNotice
+      message={error && getAiErrorMessage(error)}
+      action={
+        isGuest && isDailyLimitError(error) && { title: t('actions.signIn'), onPress: openSignIn }
+      }
+    />
+  );
+};
+
+/** The screen of a useAiForm `form`. `textsKey` is the locale section with its titles. */
+const AiFormScreen = ({ form, textsKey, artwork, actions, children }) => {
+  const { t } = useTranslation();
+  const { isPending } = form.request;
+  return (
+    <Screen hasGradient>
+      <StackHeader title={t(`${textsKey}.title`)}>{actions}</StackHeader>
+      <ScrollContent
+        gap="lg"
+        footer={
+          <>
+            <RequestStatus request={form.request} />
+            <Button
+              icon="sparkles"
+              title={t(`${textsKey}.${isPending ? 'submitting' : 'submit'}`)}
+              isLoading={isPending}
+              onPress={form.submit}
+            />
+          </>
+        }
+      >
+        <AiOfflineNotice />
+        <Poster image={{ artwork }} minHeight={220}>
+          <PosterText title={t(`${textsKey}.headline`)} detail={t(`${textsKey}.introduction`)} />
+        </Poster>
+        {children}
+      </ScrollContent>
+      <AiConsentSheet consent={form.consent} />
+    </Screen>
+  );
+};
+
+export default AiFormScreen;

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { useDictation } from '../../hooks/useDictation';
+import { RADII, SCREEN_PADDING, SPACING, createUseStyles, useTheme } from '../../theme';
+import AppTextInput from '../ui/AppTextInput';
+import Column from '../ui/Column';
+import IconButton from '../ui/IconButton';
+import Row from '../ui/Row';
+
+// Leaves part of the conversation visible above the keyboard of the smallest phone.
+const MAX_INPUT_HEIGHT = 140;
+
+/** The question's field and buttons, with `children` above them. */
+const ChatComposer = ({ text, canSend, onChangeText, onSend, children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const { isAvailable, isListening, toggleDictation, cancelDictation } = useDictation(
+    text,
+    onChangeText,
+  );
+  const placeholder = t(isListening ? 'assistant.listening' : 'assistant.inputLabel');
+
+  const changeText = (nextText) => {
+    cancelDictation();
+    onChangeText(nextText);
+  };
+
+  const sendText = () => {
+    if (canSend) {
+      cancelDictation();
+      onSend();
+    }
+  };
+
+  const microphoneButton = isAvailable && (
+    <IconButton
+      variant="plain"
+      icon={isListening ? 'stop-circle' : 'mic-outline'}
+      color={isListening ? 'accent' : undefined}
+      label={t(isListening ? 'assistant.stopDictation' : 'assistant.startDictation')}
+      onPress={toggleDictation}
+    />
+  );
+
+  return (
+    <Column gap="sm" style={styles.composer}>
+      {children}
+      <Row gap="sm" style={styles.controls}>
+        <Row gap="xs" style={[styles.field, isListening && styles.listeningField]}>
+          <AppTextInput
+            multiline
+            label={t('assistant.inputLabel')}
+            placeholder={isLargeText ? t('assistant.shortPlaceholder') : placeholder}
+            value={text}
+            onChangeText={changeText}
+            enterKeyHint="send"
+            submitBehavior="submit"
+            onSubmitEditing={sendText}
+            style={styles.input}
+          />
+          {!isLargeText && microphoneButton}
+        </Row>
+        <Column style={styles.buttons}>
+          {isLargeText && microphoneButton}
+          <IconButton
+            variant="primary"
+            icon="arrow-up"
+            label={t('assistant.send')}
+            isDisabled={!canSend}
+            onPress={sendText}
+          />
+        </Column>
+      </Row>
+    </Column>
+  );
+};
+
+const useStyles = createUseStyles((colors) => ({
+  composer: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.sm },
+  controls: { alignItems: 'flex-end' },
+  field: {
+    flex: 1,
+    paddingLeft: 14,
+    paddingRight: SPACING.xs,
+    borderWidth: 1,
+    borderColor: colors.surfaceRaised,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.surfaceRaised,
+  },
+  listeningField: { borderColor: colors.accent },
+  input: { maxHeight: MAX_INPUT_HEIGHT },
+  buttons: { paddingBottom: 3 },
+}));
+
+export default ChatComposer;

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { RADII } from '../../theme';
+import { joinDetails } from '../../utils/catalogueText';
+import { SETLIST_ARTWORK, formatSongCount } from '../../utils/setlists';
+import Artwork from '../ui/Artwork';
+import ListRow from '../ui/ListRow';
+import Skeleton, { SkeletonRows } from '../ui/Skeleton';
+
+const IMAGE_SIZE = 52;
+
+export const SetlistRowsSkeleton = ({ rowCount }) => (
+  <Skeleton>
+    <SkeletonRows rowCount={rowCount} imageSize={IMAGE_SIZE} lineCount={2} />
+  </Skeleton>
+);
+
+const SetlistRow = ({ setlist }) => {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<Artwork artwork={SETLIST_ARTWORK[setlist.mood]} style={styles.image} />}
+      title={setlist.title}
+      detail={joinDetails(setlist.bandName, formatSongCount(setlist))}
+      onPress={() => navigation.navigate('SetlistEditor', { setlist })}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  image: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: RADII.image },
+});
+
+export default SetlistRow;
