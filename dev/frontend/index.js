@@ -1,9 +1,8 @@
 import { Platform } from 'react-native';
-import { startBrowserApp } from './browser/startBrowserApp';
-import { startPhoneApp } from './startPhoneApp';
 
+// Required here, not imported, so that a browser never loads the adapters that need a phone.
 if (Platform.OS === 'web') {
-  startBrowserApp();
+  require('./browser/startBrowserApp').startBrowserApp();
 } else {
-  startPhoneApp();
+  require('./startPhoneApp').startPhoneApp();
 }

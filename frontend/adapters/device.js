@@ -4,6 +4,7 @@ import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { getCalendars } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { AppState, Appearance } from 'react-native';
+import { clearCachedFiles } from './cachedFiles';
 
 const subscribeToForeground = (listener) => {
   const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
@@ -27,6 +28,7 @@ export const device = {
   setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   keepSplashScreen: () => SplashScreen.preventAutoHideAsync(),
   hideSplashScreen: () => SplashScreen.hide(),
+  clearCachedFiles,
   subscribeToForeground,
   subscribeToNetwork,
 };

@@ -1,13 +1,14 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
+import { getSharedFile } from './cachedFiles';
 
 const captureCard = async (view) => {
   const path = await captureRef(view, { format: 'png' });
   // iOS returns a bare path.
   const capturedFile = new File(path.startsWith('file://') ? path : `file://${path}`);
-  const cardFile = new File(Paths.cache, 'estruendo.png');
+  const cardFile = getSharedFile('estruendo.png');
   await capturedFile.move(cardFile, { overwrite: true });
   return cardFile.uri;
 };
@@ -27,7 +28,7 @@ export const sharing = {
   },
 
   shareFile: async ({ fileName, mimeType, text }) => {
-    const file = new File(Paths.cache, fileName);
+    const file = getSharedFile(fileName);
     file.create({ overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType });

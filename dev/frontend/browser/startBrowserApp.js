@@ -1,5 +1,8 @@
-import { createAdapters } from '@estruendo/frontend/adapters';
+import { createAuthAdapter } from '@estruendo/frontend/adapters/auth';
+import { createHttpClient } from '@estruendo/frontend/adapters/httpClient';
+import { imagePicker } from '@estruendo/frontend/adapters/imagePicker';
 import { registerApp } from '@estruendo/frontend/registerApp';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
 import { indexedDBLocalPersistence, initializeAuth } from 'firebase/auth';
 import { buildEmulatorConfig, connectToAuthEmulator } from '../emulators';
@@ -31,7 +34,10 @@ export const startBrowserApp = () => {
     persistence: indexedDBLocalPersistence,
   });
   const adapters = {
-    ...createAdapters(config, connectToAuthEmulator(firebaseAuth, hostname)),
+    auth: createAuthAdapter(connectToAuthEmulator(firebaseAuth, hostname)),
+    httpClient: createHttpClient(config.apiUrl),
+    imagePicker,
+    storage: AsyncStorage,
     browser: fakeBrowser,
     calendar: fakeCalendar,
     device: fakeDevice,

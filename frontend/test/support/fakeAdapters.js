@@ -60,6 +60,7 @@ const createFakeDevice = () => {
     getNow: () => new Date(),
     getTimeZone: jest.fn(() => process.env.TZ),
     createId: () => `id-${(idCount += 1)}`,
+    clearCachedFiles: jest.fn(async () => {}),
     playHaptic: jest.fn(),
     setNativeTheme: jest.fn(),
     hideSplashScreen: jest.fn(),
