@@ -1,10 +1,11 @@
 import { View } from 'react-native';
-import { createUseStyles } from '../../theme';
+import { createUseStyles, useTheme } from '../../theme';
 import Icon from '../ui/Icon';
 import { ACHIEVEMENT_CONFIG } from './achievementConfig';
 
 const AchievementBadge = ({ kind, isEarned, size, style }) => {
   const styles = useStyles();
+  const earnedColor = useTheme().scheme === 'dark' ? 'warning' : 'accent';
   const { icon } = ACHIEVEMENT_CONFIG[kind];
   return (
     <View
@@ -18,7 +19,7 @@ const AchievementBadge = ({ kind, isEarned, size, style }) => {
       <Icon
         name={isEarned ? icon : `${icon}-outline`}
         size={Math.round(size * 0.46)}
-        color={isEarned ? 'warning' : 'textSecondary'}
+        color={isEarned ? earnedColor : 'textSecondary'}
       />
     </View>
   );

@@ -19,7 +19,7 @@ const BattleSkeleton = () => (
     <Row>
       {['bandA', 'bandB'].map((side) => (
         <Column key={side} isFlexible>
-          <SkeletonBlock height={304} />
+          <SkeletonBlock height={354} />
         </Column>
       ))}
     </Row>

@@ -10,7 +10,7 @@ import PosterText from '../ui/PosterText';
 import Row from '../ui/Row';
 import Touchable from '../ui/Touchable';
 
-const POSTER_HEIGHT_RATIO = 0.36;
+const POSTER_HEIGHT_RATIO = 0.42;
 const VERSUS_SIZE = 52;
 // The screen width that each letter of a word needs to fit in half of it, as a `headline`.
 const HEADLINE_WIDTH_PER_LETTER = 36;
@@ -18,7 +18,7 @@ const HEADLINE_WIDTH_PER_LETTER = 36;
 const Contender = ({ band, isSelected, onSelect }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useTheme();
+  const { fontScale, isLargeText } = useTheme();
   const { width, height } = useWindowDimensions();
   const maxWordLength = width / (HEADLINE_WIDTH_PER_LETTER * fontScale);
   const hasLongWord = band.name.split(' ').some((word) => word.length > maxWordLength);
@@ -32,7 +32,7 @@ const Contender = ({ band, isSelected, onSelect }) => {
       >
         <Poster
           image={{ imageUrl: band.imageUrl, recordId: band.id }}
-          minHeight={Math.round(height * POSTER_HEIGHT_RATIO)}
+          minHeight={isLargeText ? undefined : Math.round(height * POSTER_HEIGHT_RATIO)}
           style={styles.contender}
           contentStyle={styles.content}
         >
@@ -74,7 +74,7 @@ const BattlePair = ({ battle: { bandA, bandB }, winnerId, onSelect }) => {
 const useStyles = createUseStyles((colors) => ({
   pair: { alignItems: 'stretch', gap: SPACING.md / 2 },
   contender: { flexGrow: 1 },
-  content: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+  content: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
   selection: {
     position: 'absolute',
     inset: 0,

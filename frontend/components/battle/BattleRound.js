@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useBattleVote } from '../../hooks/useBattle';
 import { formatGenre } from '../../utils/catalogueText';
 import { getErrorMessage } from '../../utils/errorMessages';
+import { useScrollToResult } from '../games/useScrollToResult';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
@@ -32,6 +33,7 @@ const VoteNotice = ({ result, onSignIn }) => {
 const BattleRound = ({ battle, onNext }) => {
   const { t } = useTranslation();
   const { result, selectBand, submitGuestVote } = useBattleVote(battle);
+  const { scrollRef, scrollToResult } = useScrollToResult();
   const footer = (
     <Button
       variant={result ? 'primary' : 'outline'}
@@ -40,7 +42,7 @@ const BattleRound = ({ battle, onNext }) => {
     />
   );
   return (
-    <ScrollContent gap="lg" footer={footer}>
+    <ScrollContent ref={scrollRef} gap="lg" footer={footer}>
       <Column gap="xs">
         <AppText variant="overline" color="accent" align="center">
           {formatGenre(battle.genre)}
@@ -51,10 +53,10 @@ const BattleRound = ({ battle, onNext }) => {
       </Column>
       <BattlePair battle={battle} winnerId={result?.winnerId} onSelect={selectBand} />
       {result ? (
-        <>
+        <Column gap="lg" onLayout={scrollToResult}>
           <VoteTotals battle={battle} totals={result.totals} winnerId={result.winnerId} />
           <VoteNotice result={result} onSignIn={submitGuestVote} />
-        </>
+        </Column>
       ) : (
         <AppText color="textSecondary" align="center">
           {t('battle.hint')}

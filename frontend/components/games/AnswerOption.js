@@ -18,7 +18,7 @@ const AnswerOption = ({ index, text, mark, ...props }) => {
       style={[styles.option, mark && { borderColor: colors[mark.color] }]}
       {...props}
     >
-      <Row isStackable>
+      <Row isStackable gap={isLargeText ? 'xs' : 'md'}>
         {!isLargeText && (
           <View style={styles.letter}>
             <AppText variant="button">{OPTION_LETTERS[index]}</AppText>

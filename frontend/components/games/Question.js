@@ -30,7 +30,12 @@ const Question = ({ overline, accessory, text, children }) => {
 
 const styles = StyleSheet.create({
   question: { gap: SPACING.lg },
-  header: { flexWrap: 'wrap', justifyContent: 'space-between', minHeight: MIN_HEIGHTS.chip },
+  header: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    minHeight: MIN_HEIGHTS.chip,
+  },
   options: { marginTop: SPACING.sm },
 });
 

@@ -4,10 +4,12 @@ import { RADII, SCREEN_PADDING, SPACING, useTheme } from '../../theme';
 import Row from '../ui/Row';
 import StackHeader from '../ui/StackHeader';
 
-/** The question's number over a segment per question. `segmentColors` fills the first segments. */
-const QuestionHeader = ({ questionIndex, questionCount, segmentColors }) => {
+/** The question's number over a segment per question. `segmentColors` marks the answers. */
+const QuestionHeader = ({ questionIndex, questionCount, segmentColors = [] }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const getSegmentColor = (index) =>
+    segmentColors[index] ?? (index <= questionIndex ? 'accent' : 'surfaceRaised');
   return (
     <>
       <StackHeader
@@ -18,10 +20,7 @@ const QuestionHeader = ({ questionIndex, questionCount, segmentColors }) => {
         {Array.from({ length: questionCount }, (_, index) => (
           <View
             key={index}
-            style={[
-              styles.segment,
-              { backgroundColor: colors[segmentColors[index] ?? 'surfaceRaised'] },
-            ]}
+            style={[styles.segment, { backgroundColor: colors[getSegmentColor(index)] }]}
           />
         ))}
       </Row>

@@ -1,11 +1,14 @@
 import { PERSONALITY_TESTS } from '@estruendo/common/personalityTests';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAdapters } from '../../hooks/useServices';
+import { RADII } from '../../theme';
 import DiscardChangesGuard from '../form/DiscardChangesGuard';
 import AnswerOption from '../games/AnswerOption';
 import Question from '../games/Question';
 import QuestionHeader from '../games/QuestionHeader';
+import Artwork from '../ui/Artwork';
 import Button from '../ui/Button';
 import Screen from '../ui/Screen';
 import ScrollContent from '../ui/ScrollContent';
@@ -40,18 +43,16 @@ const TestQuestions = ({ testType, onFinish }) => {
       variant="outline"
       icon="arrow-back"
       title={t('personality.previous')}
+      isDisabled={questionIndex === 0}
       onPress={() => setQuestionIndex(questionIndex - 1)}
     />
   );
 
   return (
-    <Screen hasGradient>
-      <QuestionHeader
-        questionIndex={questionIndex}
-        questionCount={questions.length}
-        segmentColors={Array(questionIndex + 1).fill('accent')}
-      />
-      <ScrollContent key={questionIndex} footer={questionIndex > 0 && previousButton}>
+    <Screen>
+      <QuestionHeader questionIndex={questionIndex} questionCount={questions.length} />
+      <ScrollContent key={questionIndex} gap="sm" footer={previousButton}>
+        <Artwork recordId={questions[questionIndex].id} style={styles.artwork} />
         <Question overline={t(`${testType}.title`)} text={text}>
           {options.map((option, index) => (
             <AnswerOption
@@ -76,5 +77,10 @@ const TestQuestions = ({ testType, onFinish }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  // Takes the height that the question leaves free.
+  artwork: { flexGrow: 1, minHeight: 72, borderRadius: RADII.card },
+});
 
 export default TestQuestions;

@@ -1,10 +1,9 @@
 import { TIMEOUT_ANSWER } from '@estruendo/common/trivia';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTheme } from '../../theme';
 import { getAnswerOutcomes } from '../../utils/triviaRound';
 import AnswerOption from '../games/AnswerOption';
 import Question from '../games/Question';
+import { useScrollToResult } from '../games/useScrollToResult';
 import Button from '../ui/Button';
 import ScrollContent from '../ui/ScrollContent';
 import AnswerFeedback from './AnswerFeedback';
@@ -14,16 +13,12 @@ import TriviaTimer from './TriviaTimer';
 /** The current question of `round`, with its timer until it is answered and its feedback after. */
 const TriviaQuestion = ({ round, onAnswer, onAdvance }) => {
   const { t } = useTranslation();
-  const { isMotionReduced } = useTheme();
-  const scrollRef = useRef(null);
+  const { scrollRef, scrollToResult } = useScrollToResult();
   const question = round.questions[round.questionIndex];
   const outcome = getAnswerOutcomes(round)[round.questionIndex];
   const optionOutcomes = outcome
     ? { [round.answers[round.questionIndex]]: 'wrong', [question.correctIndex]: 'correct' }
     : {};
-
-  const scrollToFeedback = ({ nativeEvent }) =>
-    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
 
   const timer = (
     <TriviaTimer deadlineMs={round.deadlineMs} onExpire={() => onAnswer(TIMEOUT_ANSWER)} />
@@ -56,7 +51,7 @@ const TriviaQuestion = ({ round, onAnswer, onAdvance }) => {
         ))}
       </Question>
       {outcome && (
-        <AnswerFeedback question={question} outcome={outcome} onLayout={scrollToFeedback} />
+        <AnswerFeedback question={question} outcome={outcome} onLayout={scrollToResult} />
       )}
     </ScrollContent>
   );

@@ -17,7 +17,7 @@ const QuoteScreen = ({ navigation }) => {
     return (
       <GameStateScreen
         gameTitle={t('games.tiles.quote')}
-        artwork="eclipse-crimson"
+        artwork="guitar-teal"
         title={t('quote.emptyTitle')}
         message={t('quote.emptyMessage')}
         action={{ title: t('games.chooseOther'), onPress: navigation.goBack }}

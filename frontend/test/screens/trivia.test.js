@@ -1,0 +1,198 @@
+import { DAY_MS } from '@estruendo/common/durations';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { neverRespond, refuseWith } from '../support/fakeBackend';
+import { answerEveryQuestion, buildTestQuestions, resumeAppAt } from '../support/gameSupport';
+import { advanceTime, pressControl, renderApp, settleApp } from '../support/renderApp';
+import { TEST_ACCOUNT_ID, buildTestProfile } from '../support/testRecords';
+import { setPreferences } from '../../store/preferencesSlice';
+
+const dailySet = { date: '2027-01-08', questions: buildTestQuestions() };
+const savedRound = {
+  bestTriviaScore: 10,
+  triviaStreak: 3,
+  lastTriviaDate: '2027-01-08',
+  newAchievements: [],
+};
+const streakProfile = buildTestProfile({
+  bestTriviaScore: 9,
+  triviaStreak: 4,
+  lastTriviaDate: '2027-01-07',
+});
+
+const renderTrivia = ({ responses, ...options } = {}) =>
+  renderApp({
+    path: 'trivia/daily',
+    accountId: TEST_ACCOUNT_ID,
+    responses: { getTriviaQuestions: dailySet, submitTriviaRound: savedRound, ...responses },
+    ...options,
+  });
+
+const startRound = async (options) => {
+  const app = await renderTrivia(options);
+  await pressControl('Empezar');
+  return app;
+};
+
+test('a wrong answer gets a haptic, an announcement, the solution and the explanation', async () => {
+  const { adapters } = await startRound();
+
+  await pressControl('Madrid');
+
+  expect(screen.getByRole('button', { name: 'Zaragoza, respuesta correcta' })).toBeDisabled();
+  expect(screen.getByText('Nacieron junto al Ebro.')).toBeVisible();
+  expect(adapters.device.playHaptic).toHaveBeenCalledTimes(1);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Casi. Solución: Zaragoza. Nacieron junto al Ebro.',
+  );
+});
+
+test.each([
+  [false, 20],
+  [true, 60],
+])(
+  'with isTriviaTimerExtended %s, a question expires after %i s',
+  async (isTriviaTimerExtended, secondCount) => {
+    const { services } = await renderTrivia();
+    act(() => services.store.dispatch(setPreferences({ isTriviaTimerExtended })));
+    await pressControl('Empezar');
+
+    await advanceTime((secondCount - 1) * 1000);
+    expect(screen.getByLabelText('Queda 1 segundo')).toBeOnTheScreen();
+    await advanceTime(1000);
+
+    expect(screen.getByText('Se acabó el tiempo')).toBeVisible();
+  },
+);
+
+test('the timer counts the time spent in the background', async () => {
+  const app = await startRound();
+
+  await resumeAppAt(app, Date.now() + 15_000);
+
+  expect(screen.getByLabelText('Quedan 5 segundos')).toBeOnTheScreen();
+});
+
+test('a round keeps its questions when another set is fetched after midnight', async () => {
+  const app = await startRound();
+  app.backend.responses.getTriviaQuestions = { questions: buildTestQuestions('Otra') };
+
+  await resumeAppAt(app, Date.now() + DAY_MS);
+  await pressControl('Siguiente');
+
+  expect(app.backend.getInputs('getTriviaQuestions').length).toBeGreaterThan(1);
+  expect(screen.getByText('Enunciado 2')).toBeOnTheScreen();
+});
+
+test('leaving a round asks first and saves nothing', async () => {
+  const { backend } = await startRound();
+
+  await pressControl('Cerrar');
+  await pressControl('Abandonar');
+  await settleApp();
+
+  expect(screen.queryByText('Enunciado 1')).toBeNull();
+  expect(backend.getInputs('submitTriviaRound')).toEqual([]);
+});
+
+test('the next random round has new questions, also after the connection is lost', async () => {
+  const prefixes = ['Primera', 'Segunda'];
+  const getTriviaQuestions = () => ({ questions: buildTestQuestions(prefixes.shift()) });
+  const app = await startRound({ path: 'trivia/random', responses: { getTriviaQuestions } });
+  expect(screen.getByText('Primera 1')).toBeOnTheScreen();
+  await app.setOnline(false);
+  await answerEveryQuestion();
+
+  await pressControl('Jugar otra ronda');
+  await pressControl('Empezar');
+
+  expect(screen.getByText('Segunda 1')).toBeOnTheScreen();
+});
+
+test('a random set that was started offline is not offered again after a restart', async () => {
+  const app = await renderTrivia({ path: 'trivia/random' });
+  await app.setOnline(false);
+  await pressControl('Empezar');
+
+  await app.restart();
+
+  expect(screen.getByRole('heading', { name: 'Sin conexión' })).toBeVisible();
+});
+
+test('offline, a random round offers the daily set that the hub fetched', async () => {
+  const app = await renderTrivia({ path: 'fun' });
+  await app.setOnline(false);
+
+  await pressControl('Trivia rock');
+  await pressControl('Jugar la trivia de hoy');
+
+  expect(screen.getByText('Trivia del 8 de enero')).toBeVisible();
+});
+
+test('fewer than 10 active questions show "La trivia llegará pronto"', async () => {
+  await renderTrivia({ responses: { getTriviaQuestions: { questions: [] } } });
+
+  expect(screen.getByText('La trivia llegará pronto')).toBeVisible();
+});
+
+test('a round that ends offline at 23:58 in Bogotá is sent the next day with that time and zone', async () => {
+  jest.setSystemTime(new Date('2027-02-11T04:58:00Z'));
+  const app = await startRound();
+  app.adapters.device.getTimeZone.mockReturnValue('America/Bogota');
+  await app.setOnline(false);
+  await answerEveryQuestion();
+  expect(screen.getByText(/Tu ronda se enviará/)).toBeVisible();
+  jest.setSystemTime(new Date('2027-02-11T15:00:00Z'));
+  app.backend.isReachable = true;
+
+  await app.restart('fun');
+
+  const requests = app.backend.requests.filter(
+    ({ operation }) => operation === 'submitTriviaRound',
+  );
+  expect(requests).toHaveLength(1);
+  expect(requests[0].input.finishedAt).toMatch(/^2027-02-11T04:58/);
+  expect(requests[0].headers['X-Time-Zone']).toBe('America/Bogota');
+});
+
+test('the summary says so when the server refuses the round', async () => {
+  await startRound({ responses: { submitTriviaRound: refuseWith(400, 'invalidInput') } });
+
+  await answerEveryQuestion();
+
+  expect(screen.getByText('Esta ronda no se pudo guardar.')).toBeVisible();
+});
+
+test('"Compartir logro" shares the score', async () => {
+  const { adapters } = await startRound({ accountId: null });
+  await answerEveryQuestion();
+
+  await pressControl('Compartir logro');
+  await advanceTime(3000);
+
+  expect(adapters.sharing.shareView.mock.calls.map(([, message]) => message)).toEqual([
+    'Trivia del 8 de enero en Estruendo: 10/10. ¿Te atreves?',
+  ]);
+});
+
+test('the hub counts a queued round in the best score and the streak', async () => {
+  const app = await startRound({
+    responses: { getProfile: streakProfile, submitTriviaRound: neverRespond },
+  });
+  await answerEveryQuestion();
+
+  await app.restart('fun');
+
+  expect(screen.getByLabelText('Mejor trivia: 10/10')).toBeVisible();
+  expect(screen.getByLabelText('Racha: 5 días')).toBeVisible();
+});
+
+test('offline, the hub ends the streak after a date without a round', async () => {
+  const app = await renderTrivia({ path: 'fun', responses: { getProfile: streakProfile } });
+  expect(screen.getByLabelText('Racha: 4 días')).toBeVisible();
+  await app.setOnline(false);
+
+  await resumeAppAt(app, '2027-01-09T06:00:00Z');
+
+  expect(screen.getByLabelText('Racha: 0 días')).toBeVisible();
+});

@@ -1,0 +1,48 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressControl, settleApp } from './renderApp';
+import { buildTestBand } from './testRecords';
+
+/** Ten questions, `<prefix> 1` to `<prefix> 10`, whose correct option is "Zaragoza". */
+export const buildTestQuestions = (prefix = 'Enunciado') =>
+  Array.from({ length: 10 }, (_, index) => ({
+    id: `${prefix}-${index + 1}`,
+    text: `${prefix} ${index + 1}`,
+    options: ['Madrid', 'Zaragoza', 'Valencia', 'Bilbao'],
+    correctIndex: 1,
+    difficulty: 'easy',
+    explanation: 'Nacieron junto al Ebro.',
+  }));
+
+export const buildTestBattle = (fields) => ({
+  pairId: 'lobo-de-mar:yunque-negro',
+  genre: 'thrashMetal',
+  bandA: buildTestBand(),
+  bandB: buildTestBand({ id: 'lobo-de-mar', name: 'Lobo de Mar' }),
+  voteCountA: 2,
+  voteCountB: 1,
+  hasVotedToday: false,
+  ...fields,
+});
+
+/** Answers a started round of buildTestQuestions correctly, up to its summary. */
+export const answerEveryQuestion = async () => {
+  for (let index = 0; index < 10; index += 1) {
+    await pressControl('Zaragoza');
+    await pressControl(/^(Siguiente|Ver resultado)$/);
+  }
+};
+
+export const completePersonalityTest = async (optionIndex) => {
+  for (let index = 0; index < 8; index += 1) {
+    fireEvent.press(screen.getAllByRole('radio')[optionIndex]);
+  }
+  await settleApp();
+};
+
+/** Moves the clock to `instant` while the app is in the background, where no timer runs. */
+export const resumeAppAt = async ({ adapters }, instant) => {
+  act(() => adapters.device.emitForeground(false));
+  jest.setSystemTime(new Date(instant));
+  act(() => adapters.device.emitForeground(true));
+  await settleApp();
+};
