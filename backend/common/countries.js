@@ -1,3 +1,5 @@
+const { buildSortKey } = require('./text');
+
 const NAMES_BY_LANGUAGE = {
   es: require('i18n-iso-countries/langs/es.json').countries,
   en: require('i18n-iso-countries/langs/en.json').countries,
@@ -10,6 +12,9 @@ const PREFERRED_NAMES_BY_LANGUAGE = {
 
 const COUNTRIES = Object.keys(NAMES_BY_LANGUAGE.es);
 
+// Where most of the audience lives. Stored bands' sort keys depend on this order.
+const FIRST_COUNTRIES = ['ES', 'MX', 'AR', 'CO', 'CL', 'PE'];
+
 /** Returns every known name of an ISO 3166 alpha-2 `country`, abbreviations included. */
 const getCountryAliases = (country, language) => [NAMES_BY_LANGUAGE[language][country]].flat();
 
@@ -20,4 +25,10 @@ const getCountryName = (country, language) =>
     .filter((name) => name !== name.toUpperCase())
     .sort((first, second) => first.length - second.length)[0];
 
-module.exports = { COUNTRIES, getCountryAliases, getCountryName };
+/** Returns a key that orders FIRST_COUNTRIES first, and the others by their name in `language`. */
+const buildCountrySortKey = (country, language) =>
+  FIRST_COUNTRIES.includes(country)
+    ? String(FIRST_COUNTRIES.indexOf(country))
+    : buildSortKey(getCountryName(country, language));
+
+module.exports = { COUNTRIES, buildCountrySortKey, getCountryAliases, getCountryName };

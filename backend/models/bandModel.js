@@ -1,4 +1,4 @@
-const { getCountryName } = require('@estruendo/common/countries');
+const { buildCountrySortKey } = require('@estruendo/common/countries');
 const {
   buildSearchPrefixes,
   buildSortKey,
@@ -41,7 +41,11 @@ const toStoredFields = (band) => ({
   nameKey: normalizeSearchText(band.name),
   cityKey: normalizeSearchText(band.city),
   // A tab sorts before every character of a sort key, so each part orders the next.
-  sortKey: [getCountryName(band.country, 'es'), band.city, band.name].map(buildSortKey).join('\t'),
+  sortKey: [
+    buildCountrySortKey(band.country, 'es'),
+    buildSortKey(band.city),
+    buildSortKey(band.name),
+  ].join('\t'),
   shuffleKey: buildShuffleKey(band.id),
   searchPrefixes: buildSearchPrefixes(getSearchTexts(band)),
 });

@@ -37,13 +37,13 @@ test('listBands orders the bands of a city alphabetically in Spanish', async () 
 });
 
 for (const [filters, expectedNames] of [
-  [{}, ['La Fragua', 'Fragua Muda', 'Fragua', 'Yunque']],
+  [{}, ['Fragua Muda', 'Fragua', 'Yunque', 'La Fragua']],
   [{ country: 'ES' }, ['Fragua Muda', 'Fragua', 'Yunque']],
-  [{ city: ' CORDOBA ' }, ['La Fragua', 'Fragua', 'Yunque']],
+  [{ city: ' CORDOBA ' }, ['Fragua', 'Yunque', 'La Fragua']],
   [{ country: 'ES', city: 'Córdoba' }, ['Fragua', 'Yunque']],
-  [{ searchText: 'fra' }, ['La Fragua', 'Fragua Muda', 'Fragua']],
+  [{ searchText: 'fra' }, ['Fragua Muda', 'Fragua', 'La Fragua']],
   [{ searchText: 'fra', country: 'ES' }, ['Fragua Muda', 'Fragua']],
-  [{ searchText: 'fra', city: 'Córdoba' }, ['La Fragua', 'Fragua']],
+  [{ searchText: 'fra', city: 'Córdoba' }, ['Fragua', 'La Fragua']],
   [{ searchText: 'fra', country: 'ES', city: 'Córdoba' }, ['Fragua']],
 ]) {
   test(`listBands returns the matches of ${JSON.stringify(filters)} by country and city`, async () => {

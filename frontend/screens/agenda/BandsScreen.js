@@ -15,7 +15,7 @@ import StackHeader from '../../components/ui/StackHeader';
 import StateView from '../../components/ui/StateView';
 import { useBandCountries, useBandList } from '../../hooks/useBands';
 import { useSearchField } from '../../hooks/useSearch';
-import { SPACING } from '../../theme';
+import { SPACING, useTheme } from '../../theme';
 import { formatCountry } from '../../utils/catalogueText';
 
 const SUGGESTED_COUNTRY_COUNT = 4;
@@ -43,6 +43,7 @@ const GroupedBandRow = ({ band, previousBand }) => {
 
 const BandsScreen = () => {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const [location, setLocation] = useState({});
   const { fieldProps, searchText, clearSearch } = useSearchField();
   const countries = useBandCountries();
@@ -85,6 +86,7 @@ const BandsScreen = () => {
             <ChipRow isScrollable>
               <LocationFilterChips countries={countries} {...location} onChange={setLocation} />
               {!location.country &&
+                !isLargeText &&
                 countries
                   .slice(0, SUGGESTED_COUNTRY_COUNT)
                   .map(({ country }) => (
