@@ -11,6 +11,17 @@ const { captureShare, completePersonalityTest, playTriviaRound } = require('./su
 const { openApp } = require('./support/openApp');
 const { waitUntil } = require('./support/waitUntil');
 
+const TILE_NAMES = [
+  'Trivia rock',
+  'Asistente IA',
+  'Recomendador',
+  'Batalla de bandas',
+  'Frase del día',
+  '¿Qué banda eres?',
+  'Crea tu setlist',
+  '¿Cuál es tu estilo?',
+];
+
 const getDailyQuestions = async () =>
   (await guest.call('getTriviaQuestions', { mode: 'daily' })).questions;
 
@@ -25,6 +36,22 @@ before(async () => {
   const seedQuestions = await (await createEditor()).listAll('listTriviaQuestions');
   await commitQuestionChanges(seedQuestions.map((question) => ({ before: question, after: null })));
   await createTestQuestions(10, { options: ['Bajo', 'Batería', 'Guitarra', 'Voz'] });
+});
+
+test('each of the eight tiles opens its own screen', async (testContext) => {
+  const app = await openApp(testContext, { path: '/fun' });
+  const urls = new Set();
+
+  for (const name of TILE_NAMES) {
+    await app.page.getByRole('button', { name }).click();
+    await app.page.waitForURL((url) => url.pathname !== '/fun');
+    urls.add(app.page.url());
+    await app.page.getByRole('button', { name: /^(Volver|Cerrar)$/ }).click();
+    await app.page.waitForURL('**/fun');
+  }
+
+  assert.equal(urls.size, 8);
+  assert.deepEqual(app.consoleErrors, []);
 });
 
 test('acceptance check 7: ten correct answers score 10/10 and put triviaPerfect in Profile', async (testContext) => {

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCountdown } from '../../hooks/useCountdown';
@@ -15,6 +16,14 @@ const TriviaTimer = ({ deadlineMs, onExpire }) => {
   const label = t('trivia.remainingTime', { count: secondCount });
   const color = secondCount <= WARNING_SECOND_COUNT ? 'danger' : 'textPrimary';
   useAnnouncement(secondCount === WARNING_SECOND_COUNT && label);
+
+  const handleExpiry = useEffectEvent(onExpire);
+  useEffect(() => {
+    if (secondCount === 0) {
+      handleExpiry();
+    }
+  }, [secondCount]);
+
   return (
     <Row accessible role="timer" aria-label={label} gap="xs" style={styles.timer}>
       <Icon name="timer-outline" size={18} color={color} />

@@ -1,4 +1,5 @@
 import { addDays } from '../../utils/dates';
+import { applyListDeletion, upsertListItem } from './pagedListUpdates';
 
 const estimateTriviaSummary = (profile, { score, date }) => {
   const bestTriviaScore = Math.max(profile.bestTriviaScore ?? 0, score);
@@ -16,23 +17,12 @@ const applyTriviaRound = (profile, { preview }, result) => {
   return { ...profile, bestTriviaScore, triviaStreak, lastTriviaDate };
 };
 
-const removeTestResult = (list, { input }) => ({
-  ...list,
-  pages: list.pages.map((page) => ({
-    ...page,
-    items: page.items.filter(({ id }) => id !== input.id),
-  })),
-});
-
 // `preview` is the TestResult.
-const addTestResult = (list, write, result = write.preview) => {
-  const [firstPage, ...otherPages] = removeTestResult(list, write).pages;
-  return { ...list, pages: [{ ...firstPage, items: [result, ...firstPage.items] }, ...otherPages] };
-};
+const addTestResult = (list, { preview }, result = preview) => upsertListItem(list, result);
 
 export const GAME_WRITES = {
   submitTriviaRound: { updates: { getProfile: applyTriviaRound } },
   voteBattle: {},
   saveTestResult: { updates: { listTestResults: addTestResult }, invalidates: ['listTestResults'] },
-  deleteTestResult: { updates: { listTestResults: removeTestResult } },
+  deleteTestResult: { updates: { listTestResults: applyListDeletion } },
 };

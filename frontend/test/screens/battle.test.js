@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { neverRespond, refuseWith } from '../support/fakeBackend';
-import { buildTestBattle, resumeAppAt } from '../support/gameSupport';
+import { buildTestBattle, completeSignIn, resumeAppAt } from '../support/gameSupport';
 import { pressControl, renderApp } from '../support/renderApp';
 import { TEST_ACCOUNT_ID } from '../support/testRecords';
 
@@ -46,6 +46,17 @@ test("a guest's vote shows the percentages and is neither counted nor sent", asy
   expect(screen.getByLabelText(TOTALS_BEFORE_VOTE)).toBeOnTheScreen();
   expect(screen.getByText('Tu voto no cuenta hasta que inicies sesión.')).toBeVisible();
   expect(backend.getInputs('voteBattle')).toEqual([]);
+});
+
+test("a guest's vote counts after sign-in, on the same pair", async () => {
+  const app = await renderBattle({ accountId: null });
+  await voteForBandA();
+  await pressControl('Iniciar sesión');
+
+  await completeSignIn(app);
+
+  expect(app.backend.getInputs('voteBattle')).toMatchObject([{ winnerId: 'yunque-negro' }]);
+  expect(screen.getByText('90 %')).toBeOnTheScreen();
 });
 
 test('a vote that the server refuses as repeated leaves the totals', async () => {

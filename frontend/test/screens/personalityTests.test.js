@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { ARTWORK } from '../../theme/artwork';
 import { buildTestResultShare } from '../../utils/testResultShare';
 import { neverRespond, refuseWith } from '../support/fakeBackend';
-import { completePersonalityTest } from '../support/gameSupport';
+import { completePersonalityTest, completeSignIn } from '../support/gameSupport';
 import { pressControl, renderApp } from '../support/renderApp';
 import { TEST_ACCOUNT_ID, buildPage } from '../support/testRecords';
 
@@ -70,6 +70,17 @@ test('a result saved offline is in Profile after a restart, though the list neve
   expect(
     screen.getByRole('button', { name: 'Punk, ¿Cuál es tu estilo? · 8 ene 2027' }),
   ).toBeVisible();
+});
+
+test("a guest's result is saved after sign-in", async () => {
+  const app = await renderApp({ path: 'tests/style', responses: { saveTestResult: neverRespond } });
+  await completePersonalityTest(1);
+  await pressControl('Guardar');
+
+  await completeSignIn(app);
+
+  expect(app.backend.getInputs('saveTestResult')).toHaveLength(1);
+  expect(screen.getByRole('button', { name: 'Eliminar' })).toBeOnTheScreen();
 });
 
 test('a refused result shows the reason and can be saved again', async () => {

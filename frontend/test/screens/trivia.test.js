@@ -2,7 +2,12 @@ import { DAY_MS } from '@estruendo/common/durations';
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { neverRespond, refuseWith } from '../support/fakeBackend';
-import { answerEveryQuestion, buildTestQuestions, resumeAppAt } from '../support/gameSupport';
+import {
+  answerEveryQuestion,
+  buildTestQuestions,
+  completeSignIn,
+  resumeAppAt,
+} from '../support/gameSupport';
 import { advanceTime, pressControl, renderApp, settleApp } from '../support/renderApp';
 import { TEST_ACCOUNT_ID, buildTestProfile } from '../support/testRecords';
 import { setPreferences } from '../../store/preferencesSlice';
@@ -161,6 +166,20 @@ test('the summary says so when the server refuses the round', async () => {
   await answerEveryQuestion();
 
   expect(screen.getByText('Esta ronda no se pudo guardar.')).toBeVisible();
+});
+
+test("a guest's round is sent only after sign-in", async () => {
+  const app = await startRound({ accountId: null });
+  await answerEveryQuestion();
+  await pressControl('Iniciar sesión');
+  expect(app.backend.getInputs('submitTriviaRound')).toEqual([]);
+
+  await completeSignIn(app);
+
+  expect(app.backend.getInputs('submitTriviaRound')).toMatchObject([
+    { answers: Array(10).fill(1) },
+  ]);
+  expect(screen.getByText(/Llevas 3 días de racha/)).toBeOnTheScreen();
 });
 
 test('"Compartir logro" shares the score', async () => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControl, settleApp } from './renderApp';
-import { buildTestBand } from './testRecords';
+import { TEST_ACCOUNT_ID, buildTestBand } from './testRecords';
 
 /** Ten questions, `<prefix> 1` to `<prefix> 10`, whose correct option is "Zaragoza". */
 export const buildTestQuestions = (prefix = 'Enunciado') =>
@@ -36,6 +36,14 @@ export const completePersonalityTest = async (optionIndex) => {
   for (let index = 0; index < 8; index += 1) {
     fireEvent.press(screen.getAllByRole('radio')[optionIndex]);
   }
+  await settleApp();
+};
+
+/** Signs in while the SignIn screen is open, without its form. */
+export const completeSignIn = async ({ services, adapters }) => {
+  await act(async () =>
+    services.session.signIn(await adapters.auth.signInWithCustomToken(TEST_ACCOUNT_ID)),
+  );
   await settleApp();
 };
 
