@@ -1,5 +1,16 @@
 const { loadDashboard } = require('../services/editor/dashboard');
 const { deleteRecord, saveRecord } = require('../services/editor/recordWrites');
+const { createNotFoundError } = require('../utils/ApiError');
+
+const createGetController = (recordTypes) => async (request, response) => {
+  const { id } = request.input;
+  const recordType = recordTypes[request.input.recordType];
+  const [record] = await recordType.findById([id], null, request.now);
+  if (!record) {
+    throw createNotFoundError(recordType.name, id);
+  }
+  response.json(record);
+};
 
 const createSaveController = (recordType) => async (request, response) => {
   const context = { userId: request.user.id, now: request.now };
@@ -20,6 +31,7 @@ const getEditorDashboard = async (request, response) => {
 };
 
 module.exports = {
+  createGetController,
   createSaveController,
   createDeleteController,
   createListController,

@@ -3,10 +3,12 @@ const {
   buildObjectSchema,
   emptyInputSchema,
   idInputSchema,
+  idSchema,
   searchPageInputSchema,
 } = require('@estruendo/common/schemas/fields');
 const {
   createDeleteController,
+  createGetController,
   createListController,
   createSaveController,
   getEditorDashboard,
@@ -24,6 +26,15 @@ const { videoType } = require('../services/editor/videoType');
 
 // A record can be sent back as it was read: an event with its lineup, or a band with its events.
 const MAX_RECORD_BYTES = 2 * 1024 * 1024;
+
+const RECORD_TYPES = {
+  band: bandType,
+  event: eventType,
+  video: videoType,
+  triviaQuestion: triviaQuestionType,
+  quote: quoteType,
+  releaseAlert: releaseAlertType,
+};
 
 /** `responseFields` are the other fields that read operations return with the record. */
 const buildWriteRoutes = (recordType, responseFields = []) => [
@@ -63,6 +74,15 @@ module.exports = [
   buildListRoute('listTriviaQuestions', listTriviaQuestions),
   buildListRoute('listQuotes', listQuotes),
   buildListRoute('listReleaseAlerts', listReleaseAlerts),
+  {
+    name: 'getEditorRecord',
+    access: 'editor',
+    schema: buildObjectSchema(
+      { recordType: { type: 'string', enum: Object.keys(RECORD_TYPES) }, id: idSchema },
+      ['recordType', 'id'],
+    ),
+    controller: createGetController(RECORD_TYPES),
+  },
   {
     name: 'getEditorDashboard',
     access: 'editor',

@@ -69,6 +69,7 @@ const EDITOR_OPERATIONS = [
   'deleteTriviaQuestion',
   'deleteVideo',
   'getEditorDashboard',
+  'getEditorRecord',
   'importRecords',
   'listAiReports',
   'listEditorEvents',

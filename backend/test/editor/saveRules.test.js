@@ -1,5 +1,6 @@
 const assert = require('node:assert/strict');
 const { test } = require('node:test');
+const lowerFirst = require('lodash/lowerFirst');
 const { setUpEditorApi } = require('./editorApi');
 const inputs = require('./editorInputs');
 
@@ -15,6 +16,7 @@ for (const [typeName, listOperation, input, textField] of [
 ]) {
   const saveOperation = `save${typeName}`;
   const deleteOperation = `delete${typeName}`;
+  const recordKey = { recordType: lowerFirst(typeName), id: input.id };
   const saveRecord = (record) => api.editor.call(saveOperation, record);
   const listRecords = async (filters) =>
     (await api.editor.listAll(listOperation, filters)).filter(({ id }) => id !== api.band.id);
@@ -24,6 +26,18 @@ for (const [typeName, listOperation, input, textField] of [
 
     assert.deepEqual(await listRecords({ searchText: 'ELECTRI' }), [record]);
     assert.deepEqual(await listRecords({ searchText: 'acustico' }), []);
+  });
+
+  test(`getEditorRecord returns the stored ${typeName}`, async () => {
+    const record = await saveRecord(input);
+
+    assert.deepEqual(await api.editor.call('getEditorRecord', recordKey), record);
+  });
+
+  test(`getEditorRecord returns 404 for an unknown ${typeName}`, async () => {
+    const { status, body } = await api.editor.request('getEditorRecord', recordKey);
+
+    assert.deepEqual([status, body.error.code], [404, 'notFound']);
   });
 
   test(`${saveOperation} returns the first record for a retried create`, async () => {

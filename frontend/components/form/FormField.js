@@ -1,15 +1,37 @@
+import { createContext, use } from 'react';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 
-/** Connects a `component` that takes `value`, `onChange` and `error` to the form field `name`. */
-const FormField = ({ control, name, component: Component, ...props }) => {
-  const { field, fieldState } = useController({ control, name });
+export const ScrollToFieldContext = createContext(() => {});
+
+/**
+ * Connects a `component` that takes `value`, `onChange` and `error` to the form field `name`. An
+ * error scrolls it into view. `onValueChange(value, previousValue)` runs after each change.
+ */
+const FormField = ({ control, name, component: Component, onValueChange, ...props }) => {
+  const scrollToField = use(ScrollToFieldContext);
+  const {
+    field: { ref: registerTarget, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+
+  // react-hook-form calls `focus` on the first field with an error.
+  const registerView = (view) => registerTarget(view && { focus: () => scrollToField(view) });
+
+  const changeValue = (nextValue) => {
+    onChange(nextValue);
+    onValueChange?.(nextValue, value);
+  };
+
   return (
-    <Component
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-      {...props}
-    />
+    <View ref={registerView}>
+      <Component
+        value={value}
+        onChange={changeValue}
+        error={fieldState.error?.message}
+        {...props}
+      />
+    </View>
   );
 };
 

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { listAttentionItems } from '../../utils/editor/attentionItems';
+import Card from '../ui/Card';
+import Section from '../ui/Section';
+import Skeleton, { SkeletonRows } from '../ui/Skeleton';
+import ActionRow from './ActionRow';
+import ErrorNotice from './ErrorNotice';
+import FeedStatusRow from './FeedStatusRow';
+
+/** What the dashboard `query` says needs an editor. */
+const AttentionList = ({ query }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const { data: dashboard, error } = query;
+  if (isOffline && !dashboard) {
+    return null;
+  }
+  const items = dashboard && listAttentionItems(dashboard);
+  const isUpToDate = items?.length === 0 && !dashboard.feedStatus.failureCode;
+
+  return (
+    <Section title={t(isUpToDate ? 'editor.attention.none' : 'editor.attention.title')}>
+      {!isOffline && (
+        <ErrorNotice error={error} action={{ title: t('actions.retry'), onPress: query.refetch }} />
+      )}
+      {!dashboard && !error && (
+        <Card>
+          <Skeleton>
+            <SkeletonRows rowCount={3} imageSize={40} lineCount={2} isRound />
+          </Skeleton>
+        </Card>
+      )}
+      {dashboard && (
+        <Card isList>
+          {items.map(({ route, ...item }) => (
+            <ActionRow key={item.icon} {...item} onPress={() => navigation.navigate(...route)} />
+          ))}
+          <FeedStatusRow feedStatus={dashboard.feedStatus} />
+        </Card>
+      )}
+    </Section>
+  );
+};
+
+export default AttentionList;

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RADII, SPACING, createUseStyles, useTheme } from '../../theme';
+import { summarizeRecord } from '../../utils/editor/recordText';
+import AppText from '../ui/AppText';
+import Artwork from '../ui/Artwork';
+import Badge from '../ui/Badge';
+import Column from '../ui/Column';
+import IconButton from '../ui/IconButton';
+import Row from '../ui/Row';
+import Touchable from '../ui/Touchable';
+
+/** A tap opens the record's form, or for an event the screen of its actions. */
+const RecordRow = ({ recordType, record, onDelete }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const { image, overline, badge, title, uniqueName, detail } = summarizeRecord(recordType, record);
+  const openForm = () => navigation.navigate('EditorForm', { recordType, record });
+  const openEvent = () => navigation.navigate('EditorEvent', { id: record.id, event: record });
+
+  return (
+    <Row isStackable gap="xs" style={styles.card}>
+      <Column isFlexible>
+        <Touchable
+          label={[title, overline, badge?.title, detail].filter(Boolean).join(', ')}
+          onPress={recordType === 'event' ? openEvent : openForm}
+          style={styles.summary}
+        >
+          {image && !isLargeText && <Artwork {...image} style={styles.image} />}
+          <Column isFlexible style={styles.text}>
+            <View style={styles.overline}>
+              <AppText variant="overline" color="accent">
+                {overline}
+              </AppText>
+              {badge && <Badge {...badge} />}
+            </View>
+            <AppText variant="title" maxLineCount={3}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" maxLineCount={1}>
+              {detail}
+            </AppText>
+          </Column>
+        </Touchable>
+      </Column>
+      <View style={isLargeText && styles.stackedActions}>
+        <IconButton
+          variant="plain"
+          icon="create-outline"
+          color="accent"
+          label={t('editor.list.edit', { name: uniqueName })}
+          onPress={openForm}
+        />
+        <IconButton
+          variant="plain"
+          icon="trash-outline"
+          iconSize={20}
+          label={t('editor.list.delete', { name: uniqueName })}
+          onPress={() => onDelete(record)}
+        />
+      </View>
+    </Row>
+  );
+};
+
+const useStyles = createUseStyles((colors) => ({
+  card: {
+    marginTop: SPACING.sm,
+    paddingRight: SPACING.xs,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  image: { width: 72, height: 72, borderRadius: RADII.image },
+  text: { gap: 2 },
+  overline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  stackedActions: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.md },
+}));
+
+export default memo(RecordRow);

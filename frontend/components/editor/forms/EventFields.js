@@ -1,0 +1,143 @@
+import { EVENT_KINDS } from '@estruendo/common/events';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_EVENT_NAME_LENGTH,
+  MAX_PRICE_LENGTH,
+  MAX_VENUE_LENGTH,
+} from '@estruendo/common/schemas/event';
+import { getCountryTimeZones } from '@estruendo/common/timeZones';
+import { useTranslation } from 'react-i18next';
+import { getEditorStatus } from '../../../utils/editor/eventActions';
+import { summarizeRecord } from '../../../utils/editor/recordText';
+import FormField from '../../form/FormField';
+import Chip from '../../ui/Chip';
+import ChipRow from '../../ui/ChipRow';
+import Notice from '../../ui/Notice';
+import Poster from '../../ui/Poster';
+import PosterText from '../../ui/PosterText';
+import Section from '../../ui/Section';
+import SwitchRow from '../../ui/SwitchRow';
+import AudienceNote from '../AudienceNote';
+import BandsField from './BandsField';
+import EventTimeFields from './EventTimeFields';
+import ImageField from './ImageField';
+import LocationFields from './LocationFields';
+import RecordTextField from './RecordTextField';
+
+const KindChips = ({ value, onChange }) => {
+  const { t } = useTranslation();
+  return (
+    <ChipRow>
+      {EVENT_KINDS.map((kind) => (
+        <Chip
+          key={kind}
+          role="radio"
+          title={t(`events.kinds.${kind}`)}
+          isSelected={kind === value}
+          onPress={() => onChange(kind)}
+        />
+      ))}
+    </ChipRow>
+  );
+};
+
+const LineupField = ({ control }) => {
+  const { t } = useTranslation();
+  return (
+    <FormField
+      control={control}
+      name="bands"
+      component={BandsField}
+      label={t('editor.fields.bands')}
+    />
+  );
+};
+
+const VenueField = ({ control }) => (
+  <RecordTextField
+    control={control}
+    name="venue"
+    autoCapitalize="words"
+    characterLimit={MAX_VENUE_LENGTH}
+  />
+);
+
+const TicketUrlField = ({ control }) => (
+  <RecordTextField control={control} name="ticketUrl" isLink placeholder="https://" />
+);
+
+/** The fields that change when `record` moves to another date. */
+export const RescheduleFields = ({ form, record }) => {
+  const { t } = useTranslation();
+  const { image, overline, title, detail } = summarizeRecord('event', record);
+  return (
+    <>
+      <Poster image={image} minHeight={168}>
+        <PosterText
+          overline={t('editor.labels.previousDate', { date: overline })}
+          title={title}
+          detail={detail}
+        />
+      </Poster>
+      <EventTimeFields form={form} />
+      <VenueField control={form.control} />
+      <LineupField control={form.control} />
+      <TicketUrlField control={form.control} />
+      <AudienceNote text={t('editor.audience.followers')} />
+    </>
+  );
+};
+
+const EventFields = ({ form, record, intent }) => {
+  const { t } = useTranslation();
+  const { control } = form;
+
+  const suggestTimeZone = (country, previousCountry) => {
+    if (country !== previousCountry) {
+      form.setValue('timeZone', getCountryTimeZones(country)[0]);
+    }
+  };
+
+  return (
+    <>
+      {intent === 'duplicate' && (
+        <Notice icon="copy-outline" color="accent" message={t('editor.hints.duplicate')} />
+      )}
+      <FormField control={control} name="kind" component={KindChips} />
+      <RecordTextField control={control} name="name" characterLimit={MAX_EVENT_NAME_LENGTH} />
+      <LineupField control={control} />
+      <VenueField control={control} />
+      <LocationFields control={control} onCountryChange={suggestTimeZone} />
+      <EventTimeFields form={form} />
+      <TicketUrlField control={control} />
+      <AudienceNote text={t(`editor.audience.${record ? getEditorStatus(record) : 'newEvent'}`)} />
+      <Section title={t('editor.labels.optionalSection')} />
+      <FormField
+        control={control}
+        name="imageUrl"
+        component={ImageField}
+        label={t('editor.labels.poster')}
+      />
+      <RecordTextField
+        control={control}
+        name="price"
+        placeholder={t('editor.hints.price')}
+        characterLimit={MAX_PRICE_LENGTH}
+      />
+      <FormField
+        control={control}
+        name="isSoldOut"
+        component={SwitchRow}
+        title={t('editor.fields.isSoldOut')}
+      />
+      <RecordTextField
+        control={control}
+        name="description"
+        multiline
+        characterLimit={MAX_DESCRIPTION_LENGTH}
+      />
+    </>
+  );
+};
+
+export default EventFields;

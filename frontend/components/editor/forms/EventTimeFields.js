@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../../theme';
+import { EMPTY_WALL_TIME, moveEndDate } from '../../../utils/editor/eventForm';
+import FormField from '../../form/FormField';
+import Button from '../../ui/Button';
+import TimeZoneField from './TimeZoneField';
+import WallTimeField from './WallTimeField';
+
+// A longer city would wrap the label of a half-width field.
+const MAX_LABEL_CITY_LENGTH = 12;
+
+const EventTimeFields = ({ form }) => {
+  const { t } = useTranslation();
+  const { control, setValue, clearErrors } = form;
+  const [isEndRequested, setIsEndRequested] = useState(false);
+  const [kind, city, startsAt, endsAt] = useWatch({
+    control,
+    name: ['kind', 'city', 'startsAt', 'endsAt'],
+  });
+  const hasEnd = endsAt.time !== null;
+  const isEndVisible = hasEnd || isEndRequested || kind === 'festival';
+  const isCityInLabel = city.trim() !== '' && city.length <= MAX_LABEL_CITY_LENGTH;
+
+  const setEnd = (value) => {
+    setValue('endsAt', value, { shouldDirty: true });
+    clearErrors('endsAt');
+  };
+
+  const moveEnd = (start, previousStart) => {
+    if (start.date) {
+      setEnd(moveEndDate(endsAt, previousStart.date, start.date));
+    }
+  };
+
+  const removeEnd = () => {
+    setEnd(EMPTY_WALL_TIME);
+    setIsEndRequested(false);
+  };
+
+  return (
+    <>
+      <TimeZoneField control={control} />
+      <FormField
+        control={control}
+        name="startsAt"
+        component={WallTimeField}
+        dateLabel={t('editor.fields.startsAt')}
+        timeLabel={isCityInLabel ? t('editor.labels.timeIn', { city }) : t('editor.labels.time')}
+        onValueChange={moveEnd}
+      />
+      {isEndVisible && (
+        <FormField
+          control={control}
+          name="endsAt"
+          component={WallTimeField}
+          dateLabel={t('editor.fields.endsAt')}
+          timeLabel={t('editor.labels.endTime')}
+          defaultDate={startsAt.date}
+        />
+      )}
+      {(hasEnd || !isEndVisible) && (
+        <Button
+          variant="text"
+          isCompact
+          icon={hasEnd ? 'close' : 'add'}
+          title={t(hasEnd ? 'editor.labels.removeEnd' : 'editor.labels.addEnd')}
+          onPress={hasEnd ? removeEnd : () => setIsEndRequested(true)}
+          style={styles.endButton}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  endButton: { alignSelf: 'flex-start', marginVertical: -SPACING.md },
+});
+
+export default EventTimeFields;

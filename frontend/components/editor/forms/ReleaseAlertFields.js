@@ -1,0 +1,58 @@
+import { MAX_RELEASE_TITLE_LENGTH } from '@estruendo/common/schemas/releaseAlert';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../../utils/catalogueText';
+import { formatDate } from '../../../utils/dates';
+import DateTimeField from '../../form/DateTimeField';
+import FormField from '../../form/FormField';
+import Poster from '../../ui/Poster';
+import PosterText from '../../ui/PosterText';
+import AudienceNote from '../AudienceNote';
+import { RECORD_ARTWORK } from '../recordArtwork';
+import BandsField from './BandsField';
+import RecordTextField from './RecordTextField';
+
+const ReleasePreview = ({ control }) => {
+  const { t } = useTranslation();
+  const [[band], title, date] = useWatch({ control, name: ['band', 'title', 'releaseDate'] });
+  return (
+    <Poster image={{ artwork: RECORD_ARTWORK.releaseAlert }} minHeight={240}>
+      <PosterText
+        overline={t('editor.preview.title')}
+        title={title.trim() || t('editor.preview.noTitle')}
+        detail={joinDetails(band?.name, date && formatDate(date, 'date'))}
+      />
+    </Poster>
+  );
+};
+
+const ReleaseAlertFields = ({ form: { control }, record }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormField
+        control={control}
+        name="band"
+        component={BandsField}
+        isSingle
+        label={t('editor.fields.band')}
+      />
+      <RecordTextField
+        control={control}
+        name="title"
+        placeholder={t('editor.hints.releaseTitle')}
+        characterLimit={MAX_RELEASE_TITLE_LENGTH}
+      />
+      <FormField
+        control={control}
+        name="releaseDate"
+        component={DateTimeField}
+        label={t('editor.fields.releaseDate')}
+      />
+      <AudienceNote text={t(record ? 'editor.audience.release' : 'editor.audience.newRelease')} />
+      <ReleasePreview control={control} />
+    </>
+  );
+};
+
+export default ReleaseAlertFields;

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { isFinalRefusal } from '../../services/ApiError';
+import { getErrorMessage } from '../../utils/errorMessages';
+import ConnectionNotice from '../editor/ConnectionNotice';
+import { RECORD_ARTWORK } from '../editor/recordArtwork';
+import Button from '../ui/Button';
+import ScrollContent from '../ui/ScrollContent';
+import StateView from '../ui/StateView';
+
+const ImportResultStep = ({ recordType, csvImport }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { preview, result, importError, isImporting, confirmImport, pickFile } = csvImport;
+  const getText = (key, count) => t(`csvImport.types.${recordType}.${key}`, { count });
+
+  const openRecords = () =>
+    recordType === 'event'
+      ? navigation.popTo('Tabs', { screen: 'AgendaTab', params: { screen: 'Agenda', pop: true } })
+      : navigation.replace('EditorList', { recordType });
+
+  const getStateProps = () => {
+    if (importError) {
+      return {
+        artwork: 'amplifier-crimson',
+        title: t('csvImport.result.interruptedTitle'),
+        message: isFinalRefusal(importError)
+          ? getErrorMessage(importError)
+          : t('csvImport.result.interruptedMessage'),
+        action: { title: t('csvImport.result.runAgain'), onPress: confirmImport },
+      };
+    }
+    if (isImporting) {
+      return {
+        title: t('csvImport.result.progressTitle', { count: preview.createdCount }),
+        message: t('csvImport.result.progressMessage'),
+        action: { variant: 'subtle', title: t('csvImport.result.saving'), isLoading: true },
+      };
+    }
+    const messages = [
+      result.createdCount > 0 && getText('doneMessage'),
+      result.existingCount > 0 && t('csvImport.result.existing', { count: result.existingCount }),
+    ];
+    return {
+      title:
+        result.createdCount > 0
+          ? getText('done', result.createdCount)
+          : t('csvImport.result.unchangedTitle'),
+      message: messages.filter(Boolean).join(' '),
+      action: { title: getText('open'), onPress: openRecords },
+    };
+  };
+  const stateProps = getStateProps();
+  useAnnouncement(stateProps.title);
+
+  return (
+    <ScrollContent
+      footer={
+        !isImporting && (
+          <Button variant="outline" title={t('csvImport.pickAnotherFile')} onPress={pickFile} />
+        )
+      }
+    >
+      <ConnectionNotice />
+      <StateView artwork={RECORD_ARTWORK[recordType]} {...stateProps} />
+    </ScrollContent>
+  );
+};
+
+export default ImportResultStep;

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AiReportCard from '../../components/editor/AiReportCard';
+import ErrorNotice from '../../components/editor/ErrorNotice';
+import AppText from '../../components/ui/AppText';
+import ConfirmSheet from '../../components/ui/ConfirmSheet';
+import PagedList from '../../components/ui/PagedList';
+import Screen from '../../components/ui/Screen';
+import Skeleton, { SkeletonBlock } from '../../components/ui/Skeleton';
+import StackHeader from '../../components/ui/StackHeader';
+import StateView from '../../components/ui/StateView';
+import { useAiReports, useDeleteAiReport } from '../../hooks/useEditorRecords';
+import { useToast } from '../../hooks/useToast';
+
+const DismissReportSheet = ({ id, onClose }) => {
+  const { t } = useTranslation();
+  const { showSuccess } = useToast();
+  const { mutate, isPending, error } = useDeleteAiReport();
+
+  const finishDismissal = () => {
+    showSuccess(t('editor.reports.dismissed'));
+    onClose();
+  };
+
+  return (
+    <ConfirmSheet
+      title={t('editor.reports.dismissTitle')}
+      message={t('editor.reports.dismissMessage')}
+      confirmTitle={t('editor.reports.confirmDismiss')}
+      isLoading={isPending}
+      onConfirm={() => mutate({ id }, { onSuccess: finishDismissal })}
+      onClose={onClose}
+    >
+      <ErrorNotice error={error} />
+    </ConfirmSheet>
+  );
+};
+
+const AiReportsScreen = () => {
+  const { t } = useTranslation();
+  const query = useAiReports();
+  const [dismissedId, setDismissedId] = useState(null);
+  return (
+    <Screen>
+      <StackHeader title={t('editor.reports.title')} />
+      <PagedList
+        query={query}
+        header={
+          query.data?.length > 0 && (
+            <AppText color="textSecondary">{t('editor.reports.introduction')}</AppText>
+          )
+        }
+        renderItem={({ item }) => (
+          <AiReportCard report={item} onDismiss={() => setDismissedId(item.id)} />
+        )}
+        skeleton={
+          <Skeleton>
+            <SkeletonBlock height={160} />
+            <SkeletonBlock height={160} />
+            <SkeletonBlock height={160} />
+          </Skeleton>
+        }
+        empty={
+          <StateView
+            artwork="amplifier-teal"
+            title={t('editor.reports.emptyTitle')}
+            message={t('editor.reports.emptyMessage')}
+            action={{ title: t('actions.refresh'), onPress: query.refetch }}
+          />
+        }
+      />
+      {dismissedId && <DismissReportSheet id={dismissedId} onClose={() => setDismissedId(null)} />}
+    </Screen>
+  );
+};
+
+export default AiReportsScreen;

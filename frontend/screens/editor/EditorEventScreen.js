@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import ConnectionNotice from '../../components/editor/ConnectionNotice';
+import EventActions from '../../components/editor/EventActions';
+import Button from '../../components/ui/Button';
+import DetailStateScreen from '../../components/ui/DetailStateScreen';
+import HeroScreen from '../../components/ui/HeroScreen';
+import IconButton from '../../components/ui/IconButton';
+import PosterText from '../../components/ui/PosterText';
+import { hasContent } from '../../components/ui/QueryState';
+import { useEditorEvent } from '../../hooks/useEditorRecords';
+import { joinDetails } from '../../utils/catalogueText';
+import { summarizeRecord } from '../../utils/editor/recordText';
+
+const EditorEventScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const query = useEditorEvent(route.params.id, route.params.event);
+  if (!hasContent(query)) {
+    return <DetailStateScreen query={query} />;
+  }
+
+  const event = query.data;
+  const { image, overline, badge, title, detail } = summarizeRecord('event', event);
+  return (
+    <HeroScreen
+      gap="md"
+      image={image}
+      heroContent={
+        <PosterText
+          isHeading
+          overline={joinDetails(badge?.title, overline)}
+          title={title}
+          titleVariant="display"
+          detail={detail}
+        />
+      }
+      actions={
+        <IconButton
+          variant="overlay"
+          icon="eye-outline"
+          label={t('editor.viewAsFan')}
+          onPress={() => navigation.navigate('EventDetail', { id: event.id })}
+        />
+      }
+      footer={
+        <Button
+          icon="create-outline"
+          title={t('editor.types.event.edit')}
+          onPress={() => navigation.navigate('EditorForm', { recordType: 'event', record: event })}
+        />
+      }
+    >
+      <ConnectionNotice />
+      <EventActions event={event} />
+    </HeroScreen>
+  );
+};
+
+export default EditorEventScreen;

@@ -1,0 +1,19 @@
+import i18n from '../../locales';
+import { formatCountry, joinDetails } from '../catalogueText';
+import { formatDate } from '../dates';
+
+/** Returns "Fila 7 · columna «inicio»" for an entry of the `errors` or `rows` of importRecords. */
+export const formatRowLocation = ({ row, column }) =>
+  joinDetails(i18n.t('csvImport.row', { row }), column && i18n.t('csvImport.column', { column }));
+
+/** A code without a text for spreadsheets takes that of the form's field error. */
+export const formatProblem = ({ code, params }) =>
+  i18n.t([`csvImport.problems.${code}`, `fieldErrors.${code}`, 'fieldErrors.invalid'], {
+    replace: {
+      ...params,
+      options: params.options?.map((text) => i18n.t('csvImport.quoted', { text })).join(', '),
+      country: params.country && formatCountry(params.country),
+      date: params.date && formatDate(params.date, 'weekdayWithYear'),
+      delimiter: params.delimiter === '\t' ? i18n.t('csvImport.tab') : params.delimiter,
+    },
+  });

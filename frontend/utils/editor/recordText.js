@@ -1,0 +1,73 @@
+import i18n from '../../locales';
+import { formatGenres, formatLocation, joinDetails } from '../catalogueText';
+import { formatAtOffset, formatDate, formatInstant } from '../dates';
+import { formatEventTime } from '../eventText';
+import { getEditorStatus } from './eventActions';
+
+const STATUS_COLORS = { postponed: 'warning', cancelled: 'danger' };
+
+export const formatOptionLetter = (index) => 'ABCD'[index];
+
+export const formatOptionName = (index) =>
+  i18n.t('editor.labels.option', { letter: formatOptionLetter(index) });
+
+/** A zone without a translated name shows the city that ends its IANA name. */
+export const formatTimeZone = (timeZone) =>
+  i18n.t(`editor.timeZones.${timeZone}`, timeZone.split('/').pop().replace(/_/g, ' '));
+
+const summarizeEvent = (event) => {
+  const status = getEditorStatus(event);
+  const date = formatAtOffset(event.startsAt, event.startOffsetMinutes, 'shortDate');
+  return {
+    image: { imageUrl: event.imageUrl, recordId: event.id },
+    overline: joinDetails(date, status === 'scheduled' && formatEventTime(event)),
+    badge: status !== 'scheduled' && {
+      title: i18n.t(`events.badges.${status}`),
+      color: STATUS_COLORS[status],
+    },
+    title: event.name,
+    // The dates of a tour share their name.
+    uniqueName: `${event.name} (${event.city}, ${date})`,
+    detail: `${event.venue}, ${event.city}`,
+  };
+};
+
+const SUMMARY_BUILDERS = {
+  event: summarizeEvent,
+  band: (band) => ({
+    image: { imageUrl: band.imageUrl, recordId: band.id },
+    overline: formatGenres(band.genres.slice(0, 1)),
+    title: band.name,
+    uniqueName: `${band.name} (${band.city})`,
+    detail: joinDetails(formatLocation(band), band.formedYear),
+  }),
+  video: (video) => ({
+    image: { imageUrl: video.thumbnailUrl, recordId: video.id },
+    overline: formatInstant(video.publishedAt, 'shortDate'),
+    title: video.title,
+    detail: video.bandName ?? video.channel,
+  }),
+  triviaQuestion: (question) => ({
+    overline: i18n.t(`editor.difficulties.${question.difficulty}`),
+    badge: !question.active && { title: i18n.t('editor.list.inactive'), color: 'warning' },
+    title: question.text,
+    detail: i18n.t('editor.list.answer', { answer: question.options[question.correctIndex] }),
+  }),
+  quote: (quote) => ({
+    overline: formatDate(quote.date, 'weekdayWithYear'),
+    title: quote.text,
+    detail: quote.attribution,
+  }),
+  releaseAlert: (release) => ({
+    image: { imageUrl: release.bandImageUrl, recordId: release.bandId },
+    overline: formatDate(release.releaseDate, 'shortDate'),
+    title: release.title,
+    detail: release.bandName,
+  }),
+};
+
+/** Returns `{ image?, overline, badge?, title, uniqueName, detail }` for a row of the console. */
+export const summarizeRecord = (recordType, record) => {
+  const summary = SUMMARY_BUILDERS[recordType](record);
+  return { uniqueName: summary.title, ...summary };
+};
