@@ -10,7 +10,7 @@ const es = {
       paragraphs: [
         'Guardamos tu correo para identificarte y enviarte el código de acceso. Si entras con Google, solo le pedimos tu correo y el identificador de tu cuenta.',
         'Guardamos lo que añades a tu perfil (nombre, foto, biografía, ciudad, país y géneros) y tus preferencias de avisos. Tu perfil no se muestra a otros fans. La foto se guarda sin metadatos, en una dirección que solo puede abrir quien la conozca.',
-        'Tus favoritos, partidas de trivia, votos, resultados, setlists y logros se conservan hasta que los borres o elimines tu cuenta. Los avisos caducan a los 90 días.',
+        'Tus favoritos, partidas de trivia, resultados, setlists y logros se conservan hasta que los borres o elimines tu cuenta. Los avisos, los votos y las denuncias caducan a los 90 días.',
       ],
     },
     guests: {
@@ -68,7 +68,7 @@ const en = {
       paragraphs: [
         'We keep your e-mail address to identify you and send your sign-in code. If you sign in with Google, we ask it only for your address and your account identifier.',
         'We keep what you add to your profile (name, photo, bio, city, country and genres) and your notification choices. Your profile is not shown to other fans. The photo is stored without metadata, at an address that only someone who knows it can open.',
-        'Your favourites, trivia rounds, votes, results, setlists and achievements are kept until you delete them or your account. Notifications expire after 90 days.',
+        'Your favourites, trivia rounds, results, setlists and achievements are kept until you delete them or your account. Notifications, votes and reports expire after 90 days.',
       ],
     },
     guests: {

@@ -4,16 +4,9 @@ const {
   buildSortKey,
   normalizeSearchText,
 } = require('@estruendo/common/text');
-const chunk = require('lodash/chunk');
 const pick = require('lodash/pick');
 const { toCountDeltas, writeChanges } = require('./changes');
-const {
-  MAX_DISJUNCTION_COUNT,
-  getCollection,
-  readDocument,
-  readDocumentsById,
-  readQuery,
-} = require('./database');
+const { getCollection, readDocument, readDocumentsById, readWhereIn } = require('./database');
 const { writeBandLocationCounts } = require('./locationModel');
 const { mapPage, readSearchPage } = require('./pagination');
 const { readSample } = require('./sampling');
@@ -60,18 +53,9 @@ const findBandsById = async (ids, transaction) =>
 
 /** Returns every band called one of `names`, ignoring case, accents and punctuation. */
 const findBandsByName = async (names, transaction) => {
-  const nameKeys = [...new Set(names.map(normalizeSearchText))];
-  const results = await Promise.all(
-    chunk(nameKeys, MAX_DISJUNCTION_COUNT).map((keys) =>
-      readQuery(
-        getBands()
-          .select(...BAND_FIELDS)
-          .where('nameKey', 'in', keys),
-        transaction,
-      ),
-    ),
-  );
-  return results.flat().map(toBand);
+  const query = getBands().select(...BAND_FIELDS);
+  const nameKeys = names.map(normalizeSearchText);
+  return (await readWhereIn(query, 'nameKey', nameKeys, transaction)).map(toBand);
 };
 
 /** Lists bands by country, then city, then name. */

@@ -1,7 +1,11 @@
 const { buildPairId } = require('@estruendo/common/battle');
+const { DAY_MS } = require('@estruendo/common/durations');
 const { FieldValue } = require('firebase-admin/firestore');
 const { getCollection, getUserCollection, readDocument, readQuery } = require('./database');
 const { commitBatchIfAbsent } = require('./uniqueWrites');
+
+// The totals keep counting a vote after its record expires.
+const RETENTION_MS = 90 * DAY_MS;
 
 const getVotes = (userId) => getUserCollection(userId, 'battleVotes');
 const getDayReference = (userId, date) => getUserCollection(userId, 'battleDays').doc(date);
@@ -32,9 +36,10 @@ const createVote = (vote) => {
   const { userId, bandAId, bandBId, winnerId, date } = vote;
   const pairId = buildPairId(bandAId, bandBId);
   const totals = { [getCountField(winnerId, pairId)]: FieldValue.increment(1) };
-  const day = { pairIds: FieldValue.arrayUnion(pairId) };
+  const expiresAt = new Date(Date.parse(date) + RETENTION_MS);
+  const day = { pairIds: FieldValue.arrayUnion(pairId), expiresAt };
   return commitBatchIfAbsent((batch) => {
-    batch.create(getVotes(userId).doc(`${date}:${pairId}`), vote);
+    batch.create(getVotes(userId).doc(`${date}:${pairId}`), { ...vote, expiresAt });
     batch.set(getDayReference(userId, date), day, { merge: true });
     batch.set(getTotalsReference(pairId), totals, { merge: true });
   });

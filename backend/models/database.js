@@ -1,7 +1,10 @@
 const { getFirestore } = require('firebase-admin/firestore');
+const chunk = require('lodash/chunk');
 
 // Firestore limits `in` and `array-contains-any` filters to 30 values.
 const MAX_DISJUNCTION_COUNT = 30;
+// Firestore refuses a filter on a longer value.
+const MAX_QUERY_VALUE_BYTES = 1500;
 
 const getCollection = (path) => getFirestore().collection(path);
 
@@ -39,8 +42,23 @@ const readDocumentsById = async (collection, ids, transaction) => {
   return snapshots.map(toDocument).filter(Boolean);
 };
 
+/** Splits the distinct `values` into arrays that each fit one `in` or `array-contains-any` filter. */
+const splitDisjunctions = (values, maxCount = MAX_DISJUNCTION_COUNT) =>
+  chunk([...new Set(values)], maxCount);
+
+/** Returns the documents of `query` whose `field` is one of any number of string `values`. */
+const readWhereIn = async (query, field, values, transaction) => {
+  const queryValues = values.filter((value) => Buffer.byteLength(value) <= MAX_QUERY_VALUE_BYTES);
+  const readChunk = (chunkValues) => readQuery(query.where(field, 'in', chunkValues), transaction);
+  return (await Promise.all(splitDisjunctions(queryValues).map(readChunk))).flat();
+};
+
+const countDocuments = async (query, transaction) => {
+  const snapshot = await (transaction ? transaction.get(query.count()) : query.count().get());
+  return snapshot.data().count;
+};
+
 module.exports = {
-  MAX_DISJUNCTION_COUNT,
   getCollection,
   getUserCollection,
   runTransaction,
@@ -48,4 +66,7 @@ module.exports = {
   readDocument,
   readQuery,
   readDocumentsById,
+  splitDisjunctions,
+  readWhereIn,
+  countDocuments,
 };

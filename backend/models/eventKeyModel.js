@@ -1,15 +1,10 @@
-const chunk = require('lodash/chunk');
-const { MAX_DISJUNCTION_COUNT, getCollection, readQuery } = require('./database');
+const { getCollection, readWhereIn } = require('./database');
 
 /** Returns those of `keys` that are the `identityKey` of a stored event. */
 const findStoredEventKeys = async (keys) => {
   const query = getCollection('events').select('identityKey');
-  const results = await Promise.all(
-    chunk([...new Set(keys)], MAX_DISJUNCTION_COUNT).map((values) =>
-      readQuery(query.where('identityKey', 'in', values)),
-    ),
-  );
-  return results.flat().map((document) => document.identityKey);
+  const documents = await readWhereIn(query, 'identityKey', keys);
+  return documents.map((document) => document.identityKey);
 };
 
 module.exports = { findStoredEventKeys };

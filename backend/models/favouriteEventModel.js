@@ -5,9 +5,8 @@ const {
   matchesEventFilters,
 } = require('@estruendo/common/events');
 const { PAGE_SIZE } = require('@estruendo/common/limits');
-const chunk = require('lodash/chunk');
 const uniqBy = require('lodash/uniqBy');
-const { MAX_DISJUNCTION_COUNT } = require('./database');
+const { splitDisjunctions } = require('./database');
 const {
   SORT_FIELDS,
   buildFilterKey,
@@ -30,10 +29,11 @@ const getCursorValues = (event) => {
 };
 
 const buildBandQueries = (bandIds, filters, now) => {
-  const hasDates = filters.startDate || filters.endDate;
+  const maxCount =
+    filters.startDate || filters.endDate ? MAX_DISJUNCTION_COUNT_WITH_DATES : undefined;
   const filterKeys = bandIds.map((bandId) => buildFilterKey({ ...filters, bandId }));
-  return chunk(filterKeys, hasDates ? MAX_DISJUNCTION_COUNT_WITH_DATES : MAX_DISJUNCTION_COUNT).map(
-    (keys) => buildUpcomingQuery(filters, now).where('filterKeys', 'array-contains-any', keys),
+  return splitDisjunctions(filterKeys, maxCount).map((keys) =>
+    buildUpcomingQuery(filters, now).where('filterKeys', 'array-contains-any', keys),
   );
 };
 

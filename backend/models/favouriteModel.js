@@ -1,4 +1,4 @@
-const { commitBatch, getUserCollection, readQuery } = require('./database');
+const { commitBatch, countDocuments, getUserCollection, readQuery } = require('./database');
 const { commitBatchIfAbsent } = require('./uniqueWrites');
 
 const getFavourites = (userId) => getUserCollection(userId, 'favourites');
@@ -22,7 +22,7 @@ const deleteFavourites = (userId, targets) =>
     targets.forEach((target) => batch.delete(getFavourites(userId).doc(buildTargetKey(target)))),
   );
 
-const countFavourites = async (userId) => (await getFavourites(userId).count().get()).data().count;
+const countFavourites = (userId) => countDocuments(getFavourites(userId));
 
 /** Returns the ids of a member's favourites of `targetType`, newest first; `limit` is optional. */
 const listFavouriteTargetIds = async (userId, targetType, limit) => {

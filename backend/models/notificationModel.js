@@ -5,6 +5,7 @@ const chunk = require('lodash/chunk');
 const omit = require('lodash/omit');
 const {
   commitBatch,
+  countDocuments,
   getCollection,
   getUserCollection,
   readDocumentsById,
@@ -76,8 +77,7 @@ const pollInbox = async (userId, pollCursor) => {
 
 const buildUnreadQuery = (userId) => getNotifications(userId).where('isRead', '==', false);
 
-const countUnreadNotifications = async (userId) =>
-  (await buildUnreadQuery(userId).count().get()).data().count;
+const countUnreadNotifications = (userId) => countDocuments(buildUnreadQuery(userId));
 
 /** Marks the unread notifications read; `ids` and `pollCursor` each narrow them. */
 const markInboxRead = async (userId, { ids, pollCursor }) => {

@@ -1,13 +1,7 @@
 const { buildSearchPrefixes } = require('@estruendo/common/text');
-const chunk = require('lodash/chunk');
 const pick = require('lodash/pick');
 const { writeChanges } = require('./changes');
-const {
-  MAX_DISJUNCTION_COUNT,
-  getCollection,
-  readDocumentsById,
-  readQuery,
-} = require('./database');
+const { getCollection, readDocumentsById, readQuery, readWhereIn } = require('./database');
 const { readSearchPage } = require('./pagination');
 
 const QUOTE_FIELDS = ['text', 'attribution', 'date', 'updatedAt'];
@@ -28,11 +22,8 @@ const toStoredFields = (quote) => ({
 const findQuotesById = async (ids, transaction) =>
   (await readDocumentsById(getQuotes(), ids, transaction)).map(toQuote);
 
-const findQuotesByDate = async (dates, transaction) => {
-  const dateChunks = chunk([...new Set(dates)], MAX_DISJUNCTION_COUNT);
-  const readChunk = (values) => readQuery(selectQuotes().where('date', 'in', values), transaction);
-  return (await Promise.all(dateChunks.map(readChunk))).flat();
-};
+const findQuotesByDate = (dates, transaction) =>
+  readWhereIn(selectQuotes(), 'date', dates, transaction);
 
 /** Returns the quote of `date`, else the most recent earlier one, else null. */
 const findLatestQuote = async (date) => {

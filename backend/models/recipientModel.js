@@ -3,29 +3,22 @@ const { FieldPath, getFirestore } = require('firebase-admin/firestore');
 const chunk = require('lodash/chunk');
 const groupBy = require('lodash/groupBy');
 const min = require('lodash/min');
-const {
-  MAX_DISJUNCTION_COUNT,
-  getCollection,
-  readDocumentsById,
-  readQuery,
-} = require('./database');
+const { getCollection, readDocumentsById, readQuery, splitDisjunctions } = require('./database');
 
 // Must exceed MAX_DISJUNCTION_COUNT, the most rows that one member can have in one query.
 const ROWS_PER_QUERY = 1000;
 const RECIPIENTS_PER_PAGE = 250;
 
-const toDisjunctions = (values) => chunk([...new Set(values)], MAX_DISJUNCTION_COUNT);
-
 /** Returns queries that are all ordered by user id. */
 const buildQueries = ({ targetKeys, cities }) => [
-  ...toDisjunctions(targetKeys).map((keys) =>
+  ...splitDisjunctions(targetKeys).map((keys) =>
     getFirestore()
       .collectionGroup('favourites')
       .select('userId', 'targetKey')
       .where('targetKey', 'in', keys)
       .orderBy('userId'),
   ),
-  ...toDisjunctions(cities.map(normalizeSearchText)).map((keys) =>
+  ...splitDisjunctions(cities.map(normalizeSearchText)).map((keys) =>
     getCollection('users')
       .select()
       .where('cityKey', 'in', keys)

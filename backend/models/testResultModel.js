@@ -1,4 +1,4 @@
-const { getUserCollection, readDocument } = require('./database');
+const { countDocuments, getUserCollection, readDocument } = require('./database');
 const { readPage } = require('./pagination');
 
 const getResults = (userId) => getUserCollection(userId, 'testResults');
@@ -6,8 +6,7 @@ const getResults = (userId) => getUserCollection(userId, 'testResults');
 const findTestResult = (userId, id, transaction) =>
   readDocument(getResults(userId).doc(id), transaction);
 
-const countTestResults = async (userId, transaction) =>
-  (await transaction.get(getResults(userId).count())).data().count;
+const countTestResults = (userId, transaction) => countDocuments(getResults(userId), transaction);
 
 /** Lists a member's results, newest first. */
 const listTestResults = (userId, cursor) =>

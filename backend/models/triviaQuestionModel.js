@@ -1,15 +1,9 @@
 const { buildSearchPrefixes, normalizeSearchText } = require('@estruendo/common/text');
-const chunk = require('lodash/chunk');
 const difference = require('lodash/difference');
 const pick = require('lodash/pick');
 const { buildShuffleKey } = require('../utils/shuffleKey');
 const { writeChanges } = require('./changes');
-const {
-  MAX_DISJUNCTION_COUNT,
-  getCollection,
-  readDocumentsById,
-  readQuery,
-} = require('./database');
+const { countDocuments, getCollection, readDocumentsById, readWhereIn } = require('./database');
 const { readSearchPage } = require('./pagination');
 const { readSample } = require('./sampling');
 
@@ -45,11 +39,8 @@ const findTriviaQuestionsById = async (ids, transaction) =>
   (await readDocumentsById(getQuestions(), ids, transaction)).map(toQuestion);
 
 /** Returns every question with one of `texts`, ignoring case, accents and punctuation. */
-const findTriviaQuestionsByText = async (texts) => {
-  const keyChunks = chunk([...new Set(texts.map(normalizeSearchText))], MAX_DISJUNCTION_COUNT);
-  const readChunk = (keys) => readQuery(selectQuestions().where('textKey', 'in', keys));
-  return (await Promise.all(keyChunks.map(readChunk))).flat();
-};
+const findTriviaQuestionsByText = (texts) =>
+  readWhereIn(selectQuestions(), 'textKey', texts.map(normalizeSearchText));
 
 /** Returns `{ id, correctIndex }` for each of `ids` that a question has, or had before deletion. */
 const findAnswerKeys = async (ids) => {
@@ -63,10 +54,9 @@ const findAnswerKeys = async (ids) => {
 };
 
 /** Counts the active questions, stopping at the optional `maxCount`. */
-const countActiveTriviaQuestions = async (maxCount) => {
+const countActiveTriviaQuestions = (maxCount) => {
   const query = getQuestions().where('active', '==', true);
-  const snapshot = await (maxCount ? query.limit(maxCount) : query).count().get();
-  return snapshot.data().count;
+  return countDocuments(maxCount ? query.limit(maxCount) : query);
 };
 
 const sampleActiveTriviaQuestions = (sampleSize) =>

@@ -143,18 +143,30 @@ test('another member can neither list, replace nor delete a setlist', async () =
   assert.equal((await member.listAll('listSetlists'))[0].title, 'Noche perfecta');
 });
 
+const store99Setlists = ({ user }) =>
+  Promise.all(
+    times(99, (index) => storeSetlist({ ...SETLIST, id: `stored-${index}`, userId: user.id })),
+  );
+
 test('a member with 100 setlists can edit one but not add one', async () => {
   const { member } = await signInWithSetlist();
-  await Promise.all(
-    times(99, (index) =>
-      storeSetlist({ ...SETLIST, id: `stored-${index}`, userId: member.user.id }),
-    ),
-  );
+  await store99Setlists(member);
 
   const { status, body } = await member.request('saveSetlist', { ...SETLIST, id: 'extra' });
 
   assert.deepEqual([status, body.error.code], [409, 'limitReached']);
   assert.equal((await member.call('saveSetlist', { ...SETLIST, title: 'Otra' })).title, 'Otra');
+});
+
+test('a member with 99 setlists stores one of two concurrent new setlists', async () => {
+  const member = await api.signInAsMember();
+  await store99Setlists(member);
+
+  const responses = await Promise.all(
+    ['first', 'second'].map((id) => member.request('saveSetlist', { ...SETLIST, id })),
+  );
+
+  assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 409]);
 });
 
 for (const [title, fields, expectedField, expectedCode] of [
