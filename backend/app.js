@@ -1,7 +1,6 @@
 const express = require('express');
 const { refuseUnknownOperation, sendError } = require('./middleware/handleErrors');
 const { readRequestContext } = require('./middleware/readRequestContext');
-const { sendRateLimitError } = require('./middleware/sendRateLimitError');
 const { createRouter } = require('./routes');
 
 // The app mounts no body parser: Cloud Functions has already consumed the request stream.
@@ -14,7 +13,6 @@ const createApp = (dependencies) => {
   app.use(readRequestContext(dependencies.getNow));
   app.use(createRouter(dependencies));
   app.use(refuseUnknownOperation);
-  app.use(sendRateLimitError);
   app.use(sendError);
   return app;
 };

@@ -6,13 +6,24 @@ const { normalizeSearchText } = require('./text');
 
 const WEB_URL_PATTERN = /^https?:\/\/[^\s/?#@]+(?:[/?#]\S*)?$/i;
 
+// Firestore refuses a query value over 1,500 bytes, and normalizing can turn 1 character into 15.
+const MAX_NAME_KEY_LENGTH = 400;
+
+const isName = (value) => {
+  const keyLength = normalizeSearchText(value).length;
+  return keyLength > 0 && keyLength <= MAX_NAME_KEY_LENGTH;
+};
+
+// Date cannot parse a leap second, and ISO strings sort correctly only with four-digit years.
+const isInstant = (value) =>
+  addFormats.get('date-time').validate(value) && /^\d{4}-/.test(new Date(value).toJSON());
+
 // Each format's name is also the code of its field error.
 const FORMATS = {
   date: addFormats.get('date'),
   email: addFormats.get('email'),
-  // RFC 3339 allows leap seconds, which Date cannot parse.
-  instant: (value) => addFormats.get('date-time').validate(value) && !isNaN(Date.parse(value)),
-  name: (value) => normalizeSearchText(value) !== '',
+  instant: isInstant,
+  name: isName,
   webUrl: WEB_URL_PATTERN,
   imageUrl: (value) => WEB_URL_PATTERN.test(value) || parseUploadedImageId(value) !== null,
 };

@@ -7,11 +7,12 @@ const generationService = require('../services/ai/generateAiResponse');
 const { getQuotas, getRemainingMessageCount } = require('../services/ai/quotas');
 const reportService = require('../services/ai/reports');
 const { createInputError } = require('../utils/ApiError');
+const { getIpRange } = require('../utils/ipRange');
 
 const getCaller = (request, { getClientIp }) => ({
   ...pick(request, 'user', 'now', 'timeZone', 'language'),
   userId: request.user?.id ?? null,
-  clientIp: getClientIp(request),
+  ipRange: getIpRange(getClientIp(request)),
 });
 
 const generateAiResponse = async (request, response, dependencies) => {

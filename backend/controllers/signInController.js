@@ -1,21 +1,21 @@
 const { SIGN_IN_RESEND_DELAY_SECONDS } = require('@estruendo/common/schemas/signIn');
-const { issueCustomToken } = require('../services/accounts/customTokens');
 const {
   CONTENT_SECURITY_POLICY,
   buildGoogleRedirectPage,
 } = require('../services/accounts/googleRedirectPage');
-const { consumeSignInCode, sendSignInCode } = require('../services/accounts/signInCodes');
+const { exchangeSignInCode, sendSignInCode } = require('../services/accounts/signInCodes');
+const { getIpRange } = require('../utils/ipRange');
 
 const requestSignInCode = async (request, response, dependencies) => {
   const { input, language, now } = request;
-  const clientIp = dependencies.getClientIp(request);
-  await sendSignInCode({ email: input.email, language, clientIp, now }, dependencies);
+  const ipRange = getIpRange(dependencies.getClientIp(request));
+  await sendSignInCode({ email: input.email, language, ipRange, now }, dependencies);
   response.json({ resendDelaySeconds: SIGN_IN_RESEND_DELAY_SECONDS });
 };
 
 const verifySignInCode = async (request, response, { hashKey }) => {
-  await consumeSignInCode(request.input, { now: request.now, hashKey });
-  response.json({ customToken: await issueCustomToken(request.input.email) });
+  const customToken = await exchangeSignInCode(request.input, { now: request.now, hashKey });
+  response.json({ customToken });
 };
 
 const getGoogleRedirect = (request, response) => {

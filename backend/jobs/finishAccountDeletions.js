@@ -2,6 +2,7 @@ const { MINUTE_MS } = require('@estruendo/common/durations');
 const logger = require('firebase-functions/logger');
 const { deleteDeletionMarker, listDeletionMarkers } = require('../models/accountDeletionModel');
 const { purgeAccount } = require('../services/accounts/accountDeletion');
+const { describeError } = require('../utils/redaction');
 
 // A request that was authorized before the deletion can write until its function times out.
 const MIN_MARKER_AGE_MS = 10 * MINUTE_MS;
@@ -19,7 +20,7 @@ const finishAccountDeletions = async ({ getNow, hashKey }) => {
       }
     } catch (error) {
       failureCount += 1;
-      logger.error('Account purge failed', { requestedAt, stack: error.stack });
+      logger.error('Account purge failed', { requestedAt, ...describeError(error) });
     }
   }
   if (failureCount > 0) {

@@ -1,6 +1,6 @@
 const { DEFAULT_LANGUAGE, LANGUAGES } = require('@estruendo/common/languages');
 const { createFieldError } = require('../utils/ApiError');
-const { isTimeZone } = require('../utils/dates');
+const { isTimeZone, toCanonicalTimeZone } = require('../utils/dates');
 
 const DEFAULT_TIME_ZONE = 'Europe/Madrid';
 
@@ -11,7 +11,7 @@ const readRequestContext = (getNow) => (request, response, next) => {
     throw createFieldError('X-Time-Zone', 'invalid', 'must be an IANA time zone name');
   }
   request.now = getNow();
-  request.timeZone = timeZone;
+  request.timeZone = toCanonicalTimeZone(timeZone);
   request.language = request.acceptsLanguages(LANGUAGES) || DEFAULT_LANGUAGE;
   next();
 };

@@ -4,6 +4,7 @@ const {
   idInputSchema,
   pageInputSchema,
 } = require('@estruendo/common/schemas/fields');
+const { AI_REQUEST_TIMEOUT_MS } = require('../config/timeouts');
 const {
   deleteAiReport,
   deleteChatMessages,
@@ -29,6 +30,7 @@ module.exports = [
     access: 'guest',
     requiresMember: (request) => hasAuthorization(request) || request.body?.kind === 'chat',
     schema: aiRequestKindSchema,
+    timeoutMs: AI_REQUEST_TIMEOUT_MS,
     controller: generateAiResponse,
   },
   {

@@ -6,6 +6,7 @@ const {
   idSchema,
   searchPageInputSchema,
 } = require('@estruendo/common/schemas/fields');
+const { BULK_WRITE_TIMEOUT_MS } = require('../config/timeouts');
 const {
   createDeleteController,
   createGetController,
@@ -62,7 +63,11 @@ const buildListRoute = (name, listRecords, filterSchemas) => ({
 });
 
 module.exports = [
-  ...buildWriteRoutes(bandType, ['events', 'videos', 'news', 'releases']),
+  // A band's change is also written to each of its events.
+  ...buildWriteRoutes(bandType, ['events', 'videos', 'news', 'releases']).map((route) => ({
+    ...route,
+    timeoutMs: BULK_WRITE_TIMEOUT_MS,
+  })),
   ...buildWriteRoutes(eventType, ['announcedStatus']),
   ...buildWriteRoutes(videoType),
   ...buildWriteRoutes(triviaQuestionType),

@@ -1,5 +1,6 @@
 const { IMPORT_RECORD_TYPES } = require('@estruendo/common/importColumns');
 const { buildObjectSchema } = require('@estruendo/common/schemas/fields');
+const { BULK_WRITE_TIMEOUT_MS } = require('../config/timeouts');
 const { importRecords } = require('../controllers/importController');
 
 const importRecordsSchema = buildObjectSchema(
@@ -18,6 +19,7 @@ module.exports = [
     schema: importRecordsSchema,
     // decodeFile applies the size limit, with an error code that tells the editor what to do.
     maxBodyBytes: Infinity,
+    timeoutMs: BULK_WRITE_TIMEOUT_MS,
     controller: importRecords,
   },
 ];

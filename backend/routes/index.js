@@ -1,11 +1,10 @@
 const { isReadOperation } = require('@estruendo/common/operations');
 const { Router } = require('express');
-const { requireAccess } = require('../middleware/requireAccess');
-const { validateBody, validateQuery } = require('../middleware/validateInput');
+const { createOperationHandler } = require('../middleware/createOperationHandler');
 
 /**
  * A route is `{ name, access, schema, controller }`, with the optional `requiresMember`,
- * `readOnlyFields` and `maxBodyBytes` that the middleware documents.
+ * `readOnlyFields`, `maxBodyBytes` and `timeoutMs` that the middleware documents.
  */
 const ROUTES = [
   ...require('./statusRoutes'),
@@ -33,13 +32,8 @@ const ROUTES = [
 const createRouter = (dependencies) => {
   const router = Router();
   for (const route of ROUTES) {
-    const path = `/${route.name}`;
-    const callController = (request, response) => route.controller(request, response, dependencies);
-    if (isReadOperation(route.name)) {
-      router.get(path, requireAccess(route), validateQuery(route), callController);
-    } else {
-      router.post(path, requireAccess(route), validateBody(route), callController);
-    }
+    const method = isReadOperation(route.name) ? 'get' : 'post';
+    router[method](`/${route.name}`, createOperationHandler(route, dependencies));
   }
   return router;
 };

@@ -12,7 +12,7 @@ const decodeCursor = (cursor, valueCount) => {
   const isValid =
     Array.isArray(values) &&
     values.length === valueCount &&
-    values.every((value) => typeof value === 'string') &&
+    values.every((value) => typeof value === 'string' && value.isWellFormed()) &&
     !findFieldErrors(idSchema, values.at(-1));
   if (!isValid) {
     throw createFieldError('cursor', 'invalid', 'must be the nextCursor of the previous page');

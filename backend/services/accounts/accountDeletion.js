@@ -1,10 +1,16 @@
+const { SECOND_MS } = require('@estruendo/common/durations');
 const logger = require('firebase-functions/logger');
+const { default: pTimeout } = require('p-timeout');
 const { deleteAccountDocuments } = require('../../models/accountDataModel');
 const { replaceUserWithDeletionMarker } = require('../../models/accountDeletionModel');
 const { deleteAuthAccount } = require('../../models/authAccountModel');
 const { deleteRateLimitWindows } = require('../../models/rateLimitModel');
 const { deleteSignInCode } = require('../../models/signInCodeModel');
 const { createKeyedHash } = require('../../utils/keyedHash');
+const { describeError } = require('../../utils/redaction');
+
+// Below the request's timeout, which would report a failure for an account that is already closed.
+const PURGE_TIMEOUT_MS = 12 * SECOND_MS;
 
 /** Deletes all that `userId` identifies, and returns whether it found a document. Idempotent. */
 const purgeAccount = async (userId, hashKey) => {
@@ -23,10 +29,10 @@ const startAccountDeletion = async (user, { now, hashKey }) => {
 
   await replaceUserWithDeletionMarker(user.id, now);
   try {
-    await purgeAccount(user.id, hashKey);
+    await pTimeout(purgeAccount(user.id, hashKey), { milliseconds: PURGE_TIMEOUT_MS });
   } catch (error) {
     // Access has ended and finishAccountDeletions repeats the purge, so the request succeeded.
-    logger.error('Account purge interrupted', { stack: error.stack });
+    logger.error('Account purge interrupted', describeError(error));
   }
 };
 

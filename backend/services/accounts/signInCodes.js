@@ -6,15 +6,19 @@ const {
   SIGN_IN_RESEND_DELAY_SECONDS,
 } = require('@estruendo/common/schemas/signIn');
 const logger = require('firebase-functions/logger');
+const { default: pTimeout } = require('p-timeout');
 const { saveSignInCode, updateSignInCode } = require('../../models/signInCodeModel');
 const { ApiError } = require('../../utils/ApiError');
 const { createKeyedHash } = require('../../utils/keyedHash');
 const { consumeRateLimits } = require('../rateLimits');
+const { issueCustomToken } = require('./customTokens');
 const { buildSignInMail } = require('./signInMail');
 
 const MAX_ATTEMPT_COUNT = 5;
 const MAX_CODES_PER_HOUR = 5;
 const RESEND_DELAY_MS = SIGN_IN_RESEND_DELAY_SECONDS * SECOND_MS;
+// Leaves time to restore the code before the request times out.
+const TOKEN_TIMEOUT_MS = 12 * SECOND_MS;
 
 const generateCode = () =>
   String(crypto.randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -22,15 +26,15 @@ const generateCode = () =>
 const hashCode = (email, code, hashKey) =>
   createKeyedHash(`${email} ${code.replace(/\s/g, '')}`, hashKey);
 
-const buildRateLimits = (email, clientIp, { signInCodesPerHour }) => [
+const buildRateLimits = (email, ipRange, { signInCodesPerHour }) => [
   { name: 'signInResend', subject: email, maxCount: 1, windowMs: RESEND_DELAY_MS },
   { name: 'signInCodesPerEmail', subject: email, maxCount: MAX_CODES_PER_HOUR, windowMs: HOUR_MS },
-  { name: 'signInCodesPerIp', subject: clientIp, maxCount: signInCodesPerHour, windowMs: HOUR_MS },
+  { name: 'signInCodesPerIp', subject: ipRange, maxCount: signInCodesPerHour, windowMs: HOUR_MS },
 ];
 
-const sendSignInCode = async ({ email, language, clientIp, now }, dependencies) => {
+const sendSignInCode = async ({ email, language, ipRange, now }, dependencies) => {
   const { mailer, hashKey, ipLimits } = dependencies;
-  const rateLimits = buildRateLimits(email, clientIp, ipLimits);
+  const rateLimits = buildRateLimits(email, ipRange, ipLimits);
   const refundRequest = await consumeRateLimits(rateLimits, { now, hashKey });
 
   const code = generateCode();
@@ -64,14 +68,13 @@ const incrementAttemptCount = (storedCode, now) => {
   return { ...storedCode, attemptCount: storedCode.attemptCount + 1 };
 };
 
-/** Deletes the pending code of `email` if it is `code`, and throws otherwise. */
-const consumeSignInCode = async ({ email, code }, { now, hashKey }) => {
-  const emailHash = createKeyedHash(email, hashKey);
+/** Deletes and returns the pending code of `emailHash` if it has `codeHash`, and throws otherwise. */
+const consumeSignInCode = async (emailHash, codeHash, now) => {
   // The attempt is stored before the comparison, so concurrent requests cannot exceed the limit.
-  const { codeHash } = await updateSignInCode(emailHash, (storedCode) =>
+  const pendingCode = await updateSignInCode(emailHash, (storedCode) =>
     incrementAttemptCount(storedCode, now),
   );
-  if (!crypto.timingSafeEqual(Buffer.from(codeHash), Buffer.from(hashCode(email, code, hashKey)))) {
+  if (!crypto.timingSafeEqual(Buffer.from(pendingCode.codeHash), Buffer.from(codeHash))) {
     throw new ApiError(400, 'wrongCode', 'code does not match the pending code of email');
   }
   await updateSignInCode(emailHash, (storedCode) => {
@@ -80,6 +83,20 @@ const consumeSignInCode = async ({ email, code }, { now, hashKey }) => {
     }
     return null;
   });
+  return pendingCode;
 };
 
-module.exports = { sendSignInCode, consumeSignInCode };
+/** Returns a custom token for a correct `code`. If no token is issued, the code stays valid. */
+const exchangeSignInCode = async ({ email, code }, { now, hashKey }) => {
+  const emailHash = createKeyedHash(email, hashKey);
+  const consumedCode = await consumeSignInCode(emailHash, hashCode(email, code, hashKey), now);
+  try {
+    return await pTimeout(issueCustomToken(email), { milliseconds: TOKEN_TIMEOUT_MS });
+  } catch (error) {
+    const restoredCode = { ...consumedCode, attemptCount: consumedCode.attemptCount - 1 };
+    await updateSignInCode(emailHash, (newerCode) => newerCode ?? restoredCode);
+    throw error;
+  }
+};
+
+module.exports = { sendSignInCode, exchangeSignInCode };

@@ -1,7 +1,7 @@
-const { once } = require('node:events');
 const { MINUTE_MS, SECOND_MS } = require('@estruendo/common/durations');
 const logger = require('firebase-functions/logger');
 const isEqual = require('lodash/isEqual');
+const { default: pTimeout } = require('p-timeout');
 const { AiError } = require('../../utils/AiError');
 const { ApiError } = require('../../utils/ApiError');
 const { consumeRateLimits } = require('../rateLimits');
@@ -42,7 +42,7 @@ const toResponseBody = ({ input, answer, createdAt }, remainingMessageCount) => 
 
 const findOrGenerateResponse = async (input, context) => {
   const { caller, quotas, hashKey, signal } = context;
-  const { userId, clientIp, now } = caller;
+  const { userId, ipRange, now } = caller;
   const feature = AI_FEATURES[input.kind];
 
   // Read in this order, a retry that sees its own request in the count also finds its response.
@@ -56,7 +56,7 @@ const findOrGenerateResponse = async (input, context) => {
   }
   assertQuotaRemains(remainingMessageCount);
 
-  const callLimit = { ...MODEL_CALL_LIMIT, subject: userId ?? clientIp };
+  const callLimit = { ...MODEL_CALL_LIMIT, subject: userId ?? ipRange };
   const refundModelCall = await consumeRateLimits([callLimit], { now, hashKey });
   const { prompt, answer } = await generateAnswer(feature, input, context);
   await refundModelCall();
@@ -71,13 +71,8 @@ const findOrGenerateResponse = async (input, context) => {
     : toResponseBody(response, newRemainingCount);
 };
 
-const rejectAfter = async (timeoutMs) => {
-  await once(AbortSignal.timeout(timeoutMs), 'abort');
-  throw new AiError('The request exceeded the timeout');
-};
-
 /**
- * Answers `input` for `caller`: `{ userId, user, clientIp, now, timeZone, language }`, where a
+ * Answers `input` for `caller`: `{ userId, user, ipRange, now, timeZone, language }`, where a
  * guest's `userId` is null. Only a response that is stored counts against the quota.
  */
 const generateAiResponse = async (input, caller, dependencies) => {
@@ -87,10 +82,11 @@ const generateAiResponse = async (input, caller, dependencies) => {
   const signal = AbortSignal.timeout(timeoutMs);
   const quotas = getQuotas(caller, dependencies);
   try {
-    return await Promise.race([
-      findOrGenerateResponse(input, { caller, quotas, aiClient, hashKey, signal }),
-      rejectAfter(timeoutMs + COMMIT_TIMEOUT_MS),
-    ]);
+    const context = { caller, quotas, aiClient, hashKey, signal };
+    return await pTimeout(findOrGenerateResponse(input, context), {
+      milliseconds: timeoutMs + COMMIT_TIMEOUT_MS,
+      message: new AiError('The request exceeded the timeout'),
+    });
   } catch (error) {
     if (!(error instanceof AiError)) {
       throw error;

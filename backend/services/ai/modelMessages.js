@@ -3,13 +3,12 @@ const { findFieldErrors } = require('@estruendo/common/validation');
 const attempt = require('lodash/attempt');
 const isPlainObject = require('lodash/isPlainObject');
 const { AiError } = require('../../utils/AiError');
+const { redactEmailAddresses } = require('../../utils/redaction');
 
 const LANGUAGE_NAMES = {
   es: 'Spanish that is natural in both Spain and Latin America, addressing the reader as "tú"',
   en: 'English',
 };
-
-const EMAIL_ADDRESS_PATTERN = /[^\s@]+@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+/gu;
 
 /** `instructions` must be constant text. Members' and editors' text goes in a data message. */
 const buildSystemMessage = (instructions, language) => ({
@@ -22,13 +21,13 @@ const buildSystemMessage = (instructions, language) => ({
   ].join('\n'),
 });
 
-const redactEmailAddresses = (key, value) =>
-  typeof value === 'string' ? value.replace(EMAIL_ADDRESS_PATTERN, '[email]') : value;
+const redactValue = (key, value) =>
+  typeof value === 'string' ? redactEmailAddresses(value) : value;
 
 /** Returns a message that holds `data` as JSON, without any e-mail address. */
 const buildDataMessage = (role, data) => ({
   role,
-  content: JSON.stringify(data, redactEmailAddresses),
+  content: JSON.stringify(data, redactValue),
 });
 
 /** Returns the JSON object in `completion`, ignoring a code fence or other text around it. */

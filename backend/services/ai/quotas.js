@@ -5,12 +5,12 @@ const { createKeyedHash } = require('../../utils/keyedHash');
 const { getCurrentCounter } = require('./quotaCounter');
 
 /** Returns the `{ userId, id, limit, timeZone }` quotas that a request by `caller` counts against. */
-const getQuotas = ({ userId, clientIp, timeZone }, { ipLimits, hashKey }) => {
+const getQuotas = ({ userId, ipRange, timeZone }, { ipLimits, hashKey }) => {
   if (userId) {
     return [{ userId, id: 'daily', limit: DAILY_MESSAGE_LIMIT, timeZone }];
   }
   return [
-    { id: createKeyedHash(clientIp, hashKey), limit: ipLimits.guestAiRequestsPerDay, timeZone },
+    { id: createKeyedHash(ipRange, hashKey), limit: ipLimits.guestAiRequestsPerDay, timeZone },
     { id: 'allGuests', limit: ipLimits.allGuestAiRequestsPerDay, timeZone: 'UTC' },
   ];
 };

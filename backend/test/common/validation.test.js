@@ -26,6 +26,7 @@ for (const [input, expectedCodes] of [
   [{ date: '2027-02-29' }, { date: 'date' }],
   [{ startsAt: '2027-03-05T20:00:00' }, { startsAt: 'instant' }],
   [{ startsAt: '2026-12-31T23:59:60Z' }, { startsAt: 'instant' }],
+  [{ startsAt: '9999-12-31T23:59:59-05:00' }, { startsAt: 'instant' }],
   [{ ticketUrl: 'javascript:alert(1)' }, { ticketUrl: 'webUrl' }],
   [{ imageUrl: 'getImage?id=a1' }, {}],
   [{ imageUrl: 'data:image/png;base64,AA' }, { imageUrl: 'imageUrl' }],
