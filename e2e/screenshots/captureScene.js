@@ -1,34 +1,28 @@
-const { setTimeout: sleep } = require('node:timers/promises');
 const { createAppDriver } = require('../support/appDriver');
-const { setLanguage } = require('../support/pageScripts');
+const { showScene, showVariant } = require('./sceneDriver');
 
-const TRANSITION_MS = 350;
-
-const showScene = async (app, scene, { language }) => {
-  await scene.prepare?.(app);
-  await app.start(scene.path);
-  await scene.show?.(app);
-  // The language changes last, because scenes find their controls by the Spanish labels.
-  if (language) {
-    await app.page.evaluate(setLanguage, language);
-  }
-  await sleep(TRANSITION_MS);
-  await app.waitForIdle();
-  await sleep(TRANSITION_MS);
-};
-
-/** Writes the screenshot, also of a scene that fails. Resolves to the scene's error messages. */
-const captureScene = async (browser, { scene, variant, height, filePath }) => {
-  const app = await createAppDriver(browser, {
-    ...variant.deviceOptions,
-    ...(height && { height }),
-    deviceScaleFactor: 2,
-  });
+/**
+ * Writes a screenshot of `scene` in each of `variants`, also if the scene fails. Resolves to
+ * `[{ scene, variant, filePath, errors }]`.
+ */
+const captureScene = async (browser, { scene, variants, deviceScaleFactor, getFilePath }) => {
+  const app = await createAppDriver(browser, { deviceScaleFactor });
   const sceneErrors = [];
-  await showScene(app, scene, variant).catch((error) => sceneErrors.push(error.message));
-  await app.page.screenshot({ path: filePath });
+  const recordError = (error) => sceneErrors.push(error.message);
+  await showScene(app, scene).catch(recordError);
+
+  const screenshots = [];
+  for (const variant of variants) {
+    await showVariant(app, variant).then((problems) => sceneErrors.push(...problems), recordError);
+    const filePath = getFilePath(variant);
+    await app.page.screenshot({ path: filePath, quality: 90, animations: 'disabled' });
+    const errors = [sceneErrors, app.pageErrors, app.consoleErrors].flatMap((list) =>
+      list.splice(0),
+    );
+    screenshots.push({ scene, variant, filePath, errors });
+  }
   await app.close();
-  return [...new Set([...sceneErrors, ...app.pageErrors, ...app.consoleErrors])];
+  return screenshots;
 };
 
 module.exports = { captureScene };

@@ -19,16 +19,11 @@ const renderLabel = ({ scene, variant, errors }) => {
   };
 };
 
-// Screenshots have two pixels for each point; the sheet has one.
-const readHalfSize = async ({ filePath }) => {
-  const { width } = await sharp(filePath).metadata();
-  return sharp(filePath)
-    .resize(Math.round(width / 2))
-    .toBuffer({ resolveWithObject: true });
-};
+const readScreenshot = ({ filePath, variant }) =>
+  sharp(filePath).resize(variant.width).toBuffer({ resolveWithObject: true });
 
 const writeContactSheet = async (screenshots, sheetPath) => {
-  const images = await Promise.all(screenshots.map(readHalfSize));
+  const images = await Promise.all(screenshots.map(readScreenshot));
   const columnWidth = CELL_WIDTH + GAP;
   const rowHeight = LABEL_HEIGHT + Math.max(...images.map(({ info }) => info.height)) + GAP;
   const layers = screenshots.flatMap((screenshot, index) => {

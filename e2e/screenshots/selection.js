@@ -15,12 +15,11 @@ const findByName = (items, name, description) => {
   return item;
 };
 
-const selectVariants = ({ variant, full }) =>
-  full
-    ? VARIANTS
-    : (variant?.split(',') ?? DEFAULT_VARIANT_NAMES).map((name) =>
-        findByName(VARIANTS, name, 'variant'),
-      );
+const selectVariants = ({ variant, full, height }) => {
+  const names = variant?.split(',') ?? DEFAULT_VARIANT_NAMES;
+  const variants = full ? VARIANTS : names.map((name) => findByName(VARIANTS, name, 'variant'));
+  return variants.map((item) => ({ ...item, height: Number(height ?? item.height) }));
+};
 
 /** `only` is a comma-separated list of `area` and `area/scene`. */
 const selectScenes = ({ only }) => {

@@ -2,7 +2,11 @@ const HEIGHT_BY_WIDTH = { 390: 844, 320: 568 };
 
 const buildVariant = (colorScheme, width, fontScale) => ({
   name: `${colorScheme}-${width}-x${fontScale}`,
-  deviceOptions: { colorScheme, width, height: HEIGHT_BY_WIDTH[width], fontScale },
+  colorScheme,
+  width,
+  height: HEIGHT_BY_WIDTH[width],
+  fontScale,
+  language: 'es',
 });
 
 const VARIANTS = [
@@ -11,9 +15,9 @@ const VARIANTS = [
       ['dark', 'light'].map((colorScheme) => buildVariant(colorScheme, width, fontScale)),
     ),
   ),
-  { name: 'english', language: 'en', deviceOptions: {} },
+  { ...buildVariant('dark', 390, 1), name: 'english', language: 'en' },
 ];
 
 const DEFAULT_VARIANT_NAMES = ['dark-390-x1', 'light-390-x1', 'dark-390-x2', 'dark-320-x3.5'];
 
-module.exports = { VARIANTS, DEFAULT_VARIANT_NAMES };
+module.exports = { VARIANTS, DEFAULT_VARIANT_NAMES, buildVariant };

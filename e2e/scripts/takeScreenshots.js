@@ -18,6 +18,7 @@ const OPTIONS = {
   only: { type: 'string' },
   variant: { type: 'string' },
   height: { type: 'string' },
+  density: { type: 'string', default: '1' },
   full: { type: 'boolean' },
 };
 
@@ -46,20 +47,24 @@ runCommand(async () => {
   const [browser] = await Promise.all([launchBrowser(), resetData()]);
   addCleanup(() => browser.close());
 
-  const takeScreenshot = async ({ scene, variant }) => {
-    const filePath = getAreaPath(scene.area, `${kebabCase(scene.name)}.${variant.name}.png`);
-    const height = Number(options.height);
-    const errors = await captureScene(browser, { scene, variant, height, filePath });
-    errors.forEach((error) =>
-      console.error(`✖ ${scene.area}/${scene.name} ${variant.name}: ${error}`),
-    );
-    return { scene, variant, filePath, errors };
+  const takeScreenshots = async (scene) => {
+    const sceneScreenshots = await captureScene(browser, {
+      scene,
+      variants,
+      deviceScaleFactor: Number(options.density),
+      getFilePath: (variant) =>
+        getAreaPath(scene.area, `${kebabCase(scene.name)}.${variant.name}.jpg`),
+    });
+    for (const { variant, errors } of sceneScreenshots) {
+      errors.forEach((error) =>
+        console.error(`✖ ${scene.area}/${scene.name} ${variant.name}: ${error}`),
+      );
+    }
+    return sceneScreenshots;
   };
-  const screenshots = await pMap(
-    scenes.flatMap((scene) => variants.map((variant) => ({ scene, variant }))),
-    takeScreenshot,
-    { concurrency: PARALLEL_PAGE_COUNT },
-  );
+  const screenshots = (
+    await pMap(scenes, takeScreenshots, { concurrency: PARALLEL_PAGE_COUNT })
+  ).flat();
   await writeContactSheets(screenshots);
 
   const failedCount = screenshots.filter(({ errors }) => errors.length > 0).length;

@@ -29,6 +29,30 @@ const setLanguage = (language) =>
     payload: { language },
   });
 
+const setFontScale = (fontScale) => globalThis.setEstruendoFontScale(fontScale);
+
+/** Lets pauseLongTimers drop the timers of two seconds or more, such as a toast's. */
+const interceptTimers = () => {
+  const { setTimeout } = globalThis;
+  globalThis.setTimeout = (callback, delayMs, ...callbackArguments) =>
+    setTimeout(() => {
+      if (!(globalThis.areLongTimersPaused && delayMs >= 2000)) {
+        callback(...callbackArguments);
+      }
+    }, delayMs);
+};
+
+const pauseLongTimers = () => {
+  globalThis.areLongTimersPaused = true;
+};
+
+// A resize, the render that follows it and that render's onLayout each take a frame.
+const waitForFrames = async () => {
+  for (let frameIndex = 0; frameIndex < 4; frameIndex += 1) {
+    await new Promise(requestAnimationFrame);
+  }
+};
+
 const isAppRendered = () => document.getElementById('root').childElementCount > 0;
 
 const areAssetsLoaded = () =>
@@ -40,6 +64,10 @@ module.exports = {
   setNavigatorOnline,
   signInWithCustomToken,
   setLanguage,
+  setFontScale,
+  interceptTimers,
+  pauseLongTimers,
+  waitForFrames,
   isAppRendered,
   areAssetsLoaded,
 };

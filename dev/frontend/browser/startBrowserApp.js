@@ -19,10 +19,8 @@ import { simulateFontScale } from './simulateFontScale';
 /** The app in a browser, with a fake for each adapter that needs a phone. */
 export const startBrowserApp = () => {
   const { hostname, search } = window.location;
-  const fontScale = Number(new URLSearchParams(search).get('fontScale'));
-  if (fontScale > 0) {
-    simulateFontScale(fontScale);
-  }
+  const fontScale = Number(new URLSearchParams(search).get('fontScale')) || 1;
+  globalThis.setEstruendoFontScale = simulateFontScale(fontScale);
   // On a phone, a text field has no focus ring and a multiline one grows with its text.
   document.head.insertAdjacentHTML(
     'beforeend',
