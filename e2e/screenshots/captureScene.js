@@ -1,12 +1,9 @@
+const groupBy = require('lodash/groupBy');
 const { createAppDriver } = require('../support/appDriver');
 const { showScene, showVariant } = require('./sceneDriver');
 
-/**
- * Writes a screenshot of `scene` in each of `variants`, also if the scene fails. Resolves to
- * `[{ scene, variant, filePath, errors }]`.
- */
-const captureScene = async (browser, { scene, variants, deviceScaleFactor, getFilePath }) => {
-  const app = await createAppDriver(browser, { deviceScaleFactor });
+const captureFromOnePage = async (browser, { scene, variants, deviceScaleFactor, getFilePath }) => {
+  const app = await createAppDriver(browser, { ...variants[0], deviceScaleFactor });
   const sceneErrors = [];
   const recordError = (error) => sceneErrors.push(error.message);
   await showScene(app, scene).catch(recordError);
@@ -22,6 +19,21 @@ const captureScene = async (browser, { scene, variants, deviceScaleFactor, getFi
     screenshots.push({ scene, variant, filePath, errors });
   }
   await app.close();
+  return screenshots;
+};
+
+/**
+ * Writes a screenshot of `scene` in each of `variants`, also if the scene fails. Resolves to
+ * `[{ scene, variant, filePath, errors }]`.
+ */
+const captureScene = async (browser, options) => {
+  const screenshots = [];
+  // Large text replaces some components, which would close an open sheet, so it has its own page.
+  for (const variants of Object.values(
+    groupBy(options.variants, ({ fontScale }) => fontScale > 1),
+  )) {
+    screenshots.push(...(await captureFromOnePage(browser, { ...options, variants })));
+  }
   return screenshots;
 };
 
