@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAccountId } from '../../hooks/useAccountId';
 import { getAiErrorMessage, isDailyLimitError } from '../../utils/aiErrors';
 import AppText from '../ui/AppText';
@@ -62,8 +63,12 @@ const AiFormScreen = ({ form, textsKey, artwork, actions, children }) => {
         }
       >
         <AiOfflineNotice />
-        <Poster image={{ artwork }} minHeight={220}>
-          <PosterText title={t(`${textsKey}.headline`)} detail={t(`${textsKey}.introduction`)} />
+        <Poster image={{ artwork }} minHeight={170} style={styles.poster}>
+          <PosterText
+            titleVariant="display"
+            title={t(`${textsKey}.headline`)}
+            detail={t(`${textsKey}.introduction`)}
+          />
         </Poster>
         {children}
       </ScrollContent>
@@ -71,5 +76,9 @@ const AiFormScreen = ({ form, textsKey, artwork, actions, children }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  poster: { flexGrow: 1 },
+});
 
 export default AiFormScreen;

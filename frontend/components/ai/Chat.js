@@ -52,6 +52,7 @@ const Chat = () => {
   const status = (
     <ChatStatus
       remainingMessageCount={chat.remainingMessageCount}
+      hasText={hasText}
       counter={counter}
       error={hasText ? error : null}
     />
@@ -68,7 +69,7 @@ const Chat = () => {
       {hasHistory || chat.pendingQuestion ? (
         <ChatHistory
           chat={chat}
-          footer={isLargeText && status}
+          footer={isLargeText && !chat.pendingQuestion && status}
           onEditQuestion={editPendingQuestion}
         />
       ) : (

@@ -7,7 +7,7 @@ import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 
 // Leaves part of the conversation visible above the keyboard of the smallest phone.
-const MAX_INPUT_HEIGHT = 140;
+const MAX_INPUT_HEIGHT = 160;
 
 /** The question's field and buttons, with `children` above them. */
 const ChatComposer = ({ text, canSend, onChangeText, onSend, children }) => {
@@ -39,6 +39,7 @@ const ChatComposer = ({ text, canSend, onChangeText, onSend, children }) => {
       color={isListening ? 'accent' : undefined}
       label={t(isListening ? 'assistant.stopDictation' : 'assistant.startDictation')}
       onPress={toggleDictation}
+      style={styles.microphone}
     />
   );
 
@@ -80,6 +81,7 @@ const useStyles = createUseStyles((colors) => ({
   controls: { alignItems: 'flex-end' },
   field: {
     flex: 1,
+    alignItems: 'flex-end',
     paddingLeft: 14,
     paddingRight: SPACING.xs,
     borderWidth: 1,
@@ -89,6 +91,7 @@ const useStyles = createUseStyles((colors) => ({
   },
   listeningField: { borderColor: colors.accent },
   input: { maxHeight: MAX_INPUT_HEIGHT },
+  microphone: { marginBottom: 2 },
   buttons: { paddingBottom: 3 },
 }));
 

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/useNow';
-import { SCREEN_PADDING, SPACING } from '../../theme';
+import { SCREEN_PADDING, SPACING, useTheme } from '../../theme';
 import { formatChatDate } from '../../utils/chat';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
@@ -26,6 +26,7 @@ const DaySeparator = ({ date, previousDate, today }) =>
  */
 const ChatHistory = ({ chat, footer, onEditQuestion }) => {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const today = useToday();
   const listRef = useRef(null);
   const { query, exchanges, pendingQuestion, isAwaitingAnswer } = chat;
@@ -61,22 +62,25 @@ const ChatHistory = ({ chat, footer, onEditQuestion }) => {
               />
             </>
           ) : (
-            <AiDisclaimer />
+            !isLargeText && <AiDisclaimer />
           )}
           <AiOfflineNotice />
           {footer}
         </View>
       }
       ListFooterComponent={
-        query.hasNextPage ? (
-          <Button
-            isCompact
-            variant="text"
-            title={t('assistant.loadOlder')}
-            isLoading={query.isFetching}
-            onPress={query.loadNextPage}
-          />
-        ) : null
+        <>
+          {isLargeText && <AiDisclaimer />}
+          {query.hasNextPage && (
+            <Button
+              isCompact
+              variant="text"
+              title={t('assistant.loadOlder')}
+              isLoading={query.isFetching}
+              onPress={query.loadNextPage}
+            />
+          )}
+        </>
       }
       onEndReached={query.error ? undefined : query.loadNextPage}
       onEndReachedThreshold={0.5}

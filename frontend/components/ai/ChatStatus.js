@@ -1,27 +1,36 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useTheme } from '../../theme';
 import AppText from '../ui/AppText';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
 
-/** The messages left today, or else the typed text's `error`, and its character `counter`. */
-const ChatStatus = ({ remainingMessageCount, counter, error }) => {
+/**
+ * The messages left today, or else the typed text's `error`, and its character `counter`. Large
+ * text has room for one of the two, so the counter replaces the other while `hasText`.
+ */
+const ChatStatus = ({ remainingMessageCount, hasText, counter, error }) => {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   // Offline, the cached count may be another day's.
   const isCountKnown = !useIsOffline() && remainingMessageCount !== undefined;
-  const countColor = remainingMessageCount === 0 ? 'warning' : 'textSecondary';
+  const color = error ? 'danger' : 'textSecondary';
+  const message =
+    error ?? (isCountKnown && t('ai.remainingMessages', { count: remainingMessageCount }));
   return (
-    <Row isStackable gap="sm">
+    <Row gap="sm">
       <Column isFlexible>
-        <AppText variant="caption" color={error ? 'danger' : countColor}>
-          {error ?? (isCountKnown && t('ai.remainingMessages', { count: remainingMessageCount }))}
+        <AppText variant="caption" color={color}>
+          {isLargeText && hasText ? counter : message}
         </AppText>
       </Column>
-      <Column>
-        <AppText variant="caption" color={error ? 'danger' : 'textSecondary'}>
-          {counter}
-        </AppText>
-      </Column>
+      {!isLargeText && (
+        <Column>
+          <AppText variant="caption" color={color}>
+            {counter}
+          </AppText>
+        </Column>
+      )}
     </Row>
   );
 };

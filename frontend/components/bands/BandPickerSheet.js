@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useBandOptions } from '../../hooks/useBandOptions';
 import { useSearchField } from '../../hooks/useSearch';
+import { useTheme } from '../../theme';
 import { formatLocation } from '../../utils/catalogueText';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
@@ -59,6 +60,9 @@ const BandPickerSheet = ({
   const { fieldProps, searchText } = useSearchField();
   const query = useBandOptions(searchText);
   const isMultiple = selectedIds !== undefined;
+  const { isLargeText } = useTheme();
+  const hasPinnedButton = isMultiple && !isLargeText;
+  const doneAction = { title: t('bandPicker.done'), onPress: onClose };
   const typedName = fieldProps.value.trim();
   const groups = [
     { heading: t('bandPicker.favourites'), bands: query.favouriteBands },
@@ -76,11 +80,12 @@ const BandPickerSheet = ({
     <Sheet
       isTall
       title={title ?? t('bandPicker.title')}
+      action={isMultiple && isLargeText ? doneAction : undefined}
       footer={
-        isMultiple && (
+        (hasPinnedButton || Boolean(error)) && (
           <>
             <ErrorNotice message={error} />
-            <Button title={t('bandPicker.done')} onPress={onClose} />
+            {hasPinnedButton && <Button {...doneAction} />}
           </>
         )
       }

@@ -54,7 +54,13 @@ const SetlistHeader = ({ setlist, onRename }) => {
 
 const styles = StyleSheet.create({
   image: { width: 112, height: 112, borderRadius: RADII.image },
-  title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginVertical: -4 },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginVertical: -SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
 });
 
 export default SetlistHeader;
