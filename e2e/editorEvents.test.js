@@ -3,6 +3,7 @@ const { test } = require('node:test');
 const { createTestBand, createTestEvent } = require('../backend/test/support/testRecords');
 const { guest } = require('./support/backend');
 const {
+  NEXT_YEAR,
   changeEventStatus,
   fillEventForm,
   fillTextFields,
@@ -14,7 +15,7 @@ const {
   publishEvent,
   selectOption,
 } = require('./support/editorActions');
-const { NEXT_YEAR, openConsole } = require('./support/openConsole');
+const { openConsole } = require('./support/openConsole');
 
 const FORM_PATH = '/editor/event/form';
 const DATE = `${NEXT_YEAR}-02-10`;

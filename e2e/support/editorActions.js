@@ -1,9 +1,22 @@
 // Steps through the editor console. Each takes the Playwright page of a signed-in editor.
 
+// The stack uses the real clock, so an upcoming event needs a year that is always ahead.
+const NEXT_YEAR = new Date().getFullYear() + 1;
+
 const STATUS_ACTIONS = {
   postpone: { row: /^Aplazar,/, confirm: 'Sí, aplazar', toast: 'Evento aplazado' },
   cancel: { row: /^Cancelar evento,/, confirm: 'Sí, cancelar', toast: 'Evento cancelado' },
   restore: { row: /^Reactivar evento,/, confirm: 'Sí, reactivar', toast: 'Evento reactivado' },
+};
+
+/** A link opens an editor's screen only if the stored profile has the role when the app starts. */
+const waitForStoredProfile = async ({ page }) => {
+  await page.waitForFunction(() =>
+    globalThis.estruendoServices.queryClient
+      .getQueriesData({ queryKey: ['getProfile'] })
+      .some(([, profile]) => profile),
+  );
+  await page.evaluate(() => globalThis.estruendoServices.offlineCache.flush());
 };
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
@@ -89,6 +102,8 @@ const changeEventStatus = async (page, action) => {
 };
 
 module.exports = {
+  NEXT_YEAR,
+  waitForStoredProfile,
   getButton,
   pressButton,
   getTextField,

@@ -1,14 +1,12 @@
 const { createEditor } = require('./backend');
+const { waitForStoredProfile } = require('./editorActions');
 const { openApp } = require('./openApp');
 
-// The stack uses the real clock, so an upcoming event needs a year that is always ahead.
-const NEXT_YEAR = new Date().getFullYear() + 1;
-
-/** As openApp, signed in as a new `editor`, which the result also has. */
+/** As openApp at `path`, signed in as a new `editor`, which the result also has. */
 const openConsole = async (testContext, path, deviceOptions) => {
   const editor = await createEditor();
-  const options = { account: editor, path, ...deviceOptions };
+  const options = { account: editor, path, prepare: waitForStoredProfile, ...deviceOptions };
   return { ...(await openApp(testContext, options)), editor };
 };
 
-module.exports = { NEXT_YEAR, openConsole };
+module.exports = { openConsole };

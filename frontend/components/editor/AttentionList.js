@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { listAttentionItems } from '../../utils/editor/attentionItems';
+import { getErrorMessage } from '../../utils/errorMessages';
 import Card from '../ui/Card';
+import ErrorNotice from '../ui/ErrorNotice';
 import Section from '../ui/Section';
 import Skeleton, { SkeletonRows } from '../ui/Skeleton';
 import ActionRow from './ActionRow';
-import ErrorNotice from './ErrorNotice';
 import FeedStatusRow from './FeedStatusRow';
 
 /** What the dashboard `query` says needs an editor. */
@@ -23,8 +24,11 @@ const AttentionList = ({ query }) => {
 
   return (
     <Section title={t(isUpToDate ? 'editor.attention.none' : 'editor.attention.title')}>
-      {!isOffline && (
-        <ErrorNotice error={error} action={{ title: t('actions.retry'), onPress: query.refetch }} />
+      {error && !isOffline && (
+        <ErrorNotice
+          message={getErrorMessage(error)}
+          action={{ title: t('actions.retry'), onPress: query.refetch }}
+        />
       )}
       {!dashboard && !error && (
         <Card>

@@ -4,10 +4,11 @@ import { useEventStatusChange } from '../../hooks/useEventStatusChange';
 import { useToast } from '../../hooks/useToast';
 import { isUpcomingEvent } from '../../utils/editor/eventActions';
 import { summarizeRecord } from '../../utils/editor/recordText';
+import { getErrorMessage } from '../../utils/errorMessages';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import ConfirmSheet from '../ui/ConfirmSheet';
-import ErrorNotice from './ErrorNotice';
+import ErrorNotice from '../ui/ErrorNotice';
 
 /** Asks before deleting `record`, and offers to cancel an upcoming event instead. */
 const DeleteRecordSheet = ({ recordType, record, onDeleted, onClose }) => {
@@ -15,6 +16,7 @@ const DeleteRecordSheet = ({ recordType, record, onDeleted, onClose }) => {
   const { showSuccess } = useToast();
   const deletion = useDeleteRecord(recordType);
   const cancellation = useEventStatusChange(record, 'cancel', onClose);
+  const error = deletion.error ?? cancellation.error;
   const canCancel = recordType === 'event' && isUpcomingEvent(record);
   const name = summarizeRecord(recordType, record).uniqueName;
 
@@ -35,7 +37,7 @@ const DeleteRecordSheet = ({ recordType, record, onDeleted, onClose }) => {
       onClose={onClose}
     >
       {canCancel && <AppText>{t('editor.deletion.cancelAdvice')}</AppText>}
-      <ErrorNotice error={deletion.error ?? cancellation.error} />
+      <ErrorNotice message={error && getErrorMessage(error)} />
       {canCancel && (
         <Button
           title={t('editor.deletion.cancelInstead')}

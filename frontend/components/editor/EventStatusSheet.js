@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useEventStatusChange } from '../../hooks/useEventStatusChange';
 import { summarizeRecord } from '../../utils/editor/recordText';
+import { getErrorMessage } from '../../utils/errorMessages';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
+import ErrorNotice from '../ui/ErrorNotice';
 import Sheet from '../ui/Sheet';
 import AudienceNote from './AudienceNote';
-import ErrorNotice from './ErrorNotice';
 
 /** Confirms the status `action` on `event`, and says who will be notified. */
 const EventStatusSheet = ({ event, action, onClose }) => {
@@ -18,7 +19,7 @@ const EventStatusSheet = ({ event, action, onClose }) => {
       <AudienceNote
         text={t(event.status === 'past' ? 'editor.audience.past' : 'editor.audience.followers')}
       />
-      <ErrorNotice error={error} />
+      <ErrorNotice message={error && getErrorMessage(error)} />
       <Button
         variant={action === 'cancel' ? 'danger' : 'primary'}
         title={t(`editor.eventActions.${action}.confirm`)}

@@ -1,28 +1,20 @@
-import { COUNTRIES } from '@estruendo/common/countries';
-import { buildSortKey, compareStrings } from '@estruendo/common/text';
+import { COUNTRIES, buildCountrySortKey } from '@estruendo/common/countries';
+import { compareStrings } from '@estruendo/common/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatCountry } from '../../utils/catalogueText';
 import SelectField from '../ui/SelectField';
 
-const FIRST_COUNTRIES = ['ES', 'MX', 'AR', 'CO', 'CL', 'PE'];
-
-const toOption = (country) => ({
-  value: country,
-  title: formatCountry(country),
-  sortKey: buildSortKey(formatCountry(country)),
-});
-
-const buildOptions = () => [
-  ...FIRST_COUNTRIES.map(toOption),
-  ...COUNTRIES.filter((country) => !FIRST_COUNTRIES.includes(country))
-    .map(toOption)
-    .sort((first, second) => compareStrings(first.sortKey, second.sortKey)),
-];
+const buildOptions = (language) =>
+  COUNTRIES.map((country) => ({
+    value: country,
+    title: formatCountry(country),
+    sortKey: buildCountrySortKey(country, language),
+  })).sort((first, second) => compareStrings(first.sortKey, second.sortKey));
 
 const CountryField = (props) => {
-  const { t } = useTranslation();
-  const [options] = useState(buildOptions);
+  const { t, i18n } = useTranslation();
+  const [options] = useState(() => buildOptions(i18n.language));
   return (
     <SelectField
       label={t('filters.country')}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AiReportCard from '../../components/editor/AiReportCard';
-import ErrorNotice from '../../components/editor/ErrorNotice';
 import AppText from '../../components/ui/AppText';
 import ConfirmSheet from '../../components/ui/ConfirmSheet';
+import ErrorNotice from '../../components/ui/ErrorNotice';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import Skeleton, { SkeletonBlock } from '../../components/ui/Skeleton';
@@ -11,6 +11,7 @@ import StackHeader from '../../components/ui/StackHeader';
 import StateView from '../../components/ui/StateView';
 import { useAiReports, useDeleteAiReport } from '../../hooks/useEditorRecords';
 import { useToast } from '../../hooks/useToast';
+import { getErrorMessage } from '../../utils/errorMessages';
 
 const DismissReportSheet = ({ id, onClose }) => {
   const { t } = useTranslation();
@@ -31,7 +32,7 @@ const DismissReportSheet = ({ id, onClose }) => {
       onConfirm={() => mutate({ id }, { onSuccess: finishDismissal })}
       onClose={onClose}
     >
-      <ErrorNotice error={error} />
+      <ErrorNotice message={error && getErrorMessage(error)} />
     </ConfirmSheet>
   );
 };

@@ -37,7 +37,7 @@ const EditorHomeScreen = ({ navigation }) => {
         <Section title={t('editor.home.catalogue')}>
           <RecordTypeGrid
             recordTypes={RECORD_TYPES}
-            tileHeight={112}
+
             onSelect={(recordType) => navigation.navigate('EditorList', { recordType })}
           />
         </Section>

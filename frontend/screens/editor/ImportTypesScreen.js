@@ -22,7 +22,7 @@ const ImportTypesScreen = ({ navigation }) => {
         <Section title={t('csvImport.chooseType')}>
           <RecordTypeGrid
             recordTypes={IMPORT_RECORD_TYPES}
-            tileHeight={164}
+
             onSelect={(recordType) => navigation.navigate('Import', { recordType })}
           />
         </Section>
