@@ -22,21 +22,35 @@ const getItem = async (indexKey) => {
   return parts.length === 0 || parts.includes(null) ? null : parts.join('');
 };
 
+// Parts are written first to last and deleted last to first, so a slot has no gaps and this also
+// finds the parts that an interrupted write left.
+const clearSlot = async (slotKey, partIndex = 0) => {
+  if ((await readValue(`${slotKey}${partIndex}`)) !== null) {
+    await clearSlot(slotKey, partIndex + 1);
+    await deleteValue(`${slotKey}${partIndex}`);
+  }
+};
+
+const getSlotKeys = (indexKey) => [`${indexKey}.a`, `${indexKey}.b`];
+
 // The parts alternate between two slots and the index is written last, so an interrupted write
 // leaves the previous value whole.
 const setItem = async (indexKey, value) => {
-  const previousKeys = await readPartKeys(indexKey);
-  const slot = previousKeys.includes(`${indexKey}.a0`) ? 'b' : 'a';
+  const slotKeys = getSlotKeys(indexKey);
+  const usesFirstSlot = (await readPartKeys(indexKey)).includes(`${slotKeys[0]}0`);
+  const [slotKey, previousSlotKey] = usesFirstSlot ? slotKeys.reverse() : slotKeys;
   const parts = splitText(value, MAX_PART_LENGTH);
-  const partKeys = parts.map((_, index) => `${indexKey}.${slot}${index}`);
-  await Promise.all(parts.map((part, index) => writeValue(partKeys[index], part)));
+  const partKeys = parts.map((_, index) => `${slotKey}${index}`);
+  for (const [index, part] of parts.entries()) {
+    await writeValue(partKeys[index], part);
+  }
   await writeValue(indexKey, JSON.stringify(partKeys));
-  await Promise.all(previousKeys.map(deleteValue));
+  await clearSlot(previousSlotKey);
 };
 
 const removeItem = async (indexKey) => {
-  await Promise.all((await readPartKeys(indexKey)).map(deleteValue));
   await deleteValue(indexKey);
+  await Promise.all(getSlotKeys(indexKey).map((slotKey) => clearSlot(slotKey)));
 };
 
 const runInOrder = createTaskQueue();

@@ -2,21 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 const EMPTY_STATES = {
-  bands: { artwork: 'amplifier-violet', screen: 'Bands' },
-  events: { artwork: 'crowd-crimson', screen: 'Agenda' },
+  bands: { artwork: 'amplifier-violet', params: { screen: 'Bands', initial: false } },
+  events: { artwork: 'crowd-crimson', params: { screen: 'Agenda', pop: true } },
 };
 
 /** Returns the StateView props for an empty `listName`: `bands` or `events`. */
 export const useEmptyFavourites = (listName) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { artwork, screen } = EMPTY_STATES[listName];
+  const { artwork, params } = EMPTY_STATES[listName];
   const openAgendaTab = () =>
-    navigation.navigate(
-      'Tabs',
-      { screen: 'AgendaTab', params: { screen, initial: false, pop: true } },
-      { pop: true },
-    );
+    navigation.navigate('Tabs', { screen: 'AgendaTab', params }, { pop: true });
   return {
     artwork,
     title: t(`profile.${listName}.emptyTitle`),

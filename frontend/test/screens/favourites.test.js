@@ -1,0 +1,171 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import Touchable from '../../components/ui/Touchable';
+import { neverRespond, refuseWith } from '../support/fakeBackend';
+import { advanceTime, pressControl, renderApp, settleApp } from '../support/renderApp';
+import { TEST_ACCOUNT_ID, buildPage, buildTestBand, buildTestEvent } from '../support/testRecords';
+
+// Every row and every heart renders a Touchable, so its calls show what rendered.
+jest.mock('../../components/ui/Touchable', () => ({
+  __esModule: true,
+  default: jest.fn(jest.requireActual('../../components/ui/Touchable').default),
+}));
+
+const ADD_LABEL = 'Añadir Fecha 1 (Madrid) a favoritos';
+const REMOVE_LABEL = 'Quitar Fecha 1 (Madrid) de favoritos';
+
+const buildEvents = (eventCount) =>
+  Array.from({ length: eventCount }, (_, index) =>
+    buildTestEvent({
+      id: `event-${index}`,
+      name: `Fecha ${index}`,
+      bands: [buildTestBand({ id: `band-${index}`, name: `Banda ${index}` })],
+    }),
+  );
+
+const events = buildEvents(5);
+const pastEvent = buildTestEvent({ name: 'Fin de gira', startsAt: '2026-12-01T20:00:00.000Z' });
+
+const renderFavourites = (path, favourites, responses) =>
+  renderApp({
+    path,
+    accountId: TEST_ACCOUNT_ID,
+    responses: {
+      listEvents: buildPage(events),
+      listFavourites: { bands: [], events: [], ...favourites },
+      ...responses,
+    },
+  });
+
+const refetchFavourites = async ({ services }) => {
+  act(() => {
+    services.queryClient.refetchQueries({ queryKey: ['listFavourites'] });
+  });
+  await settleApp();
+};
+
+test('a heart shows before any request', async () => {
+  const { backend } = await renderFavourites('agenda');
+
+  fireEvent.press(screen.getByRole('button', { name: ADD_LABEL }));
+
+  expect(screen.getByRole('button', { name: REMOVE_LABEL })).toBeVisible();
+  expect(backend.getInputs('toggleFavourite')).toEqual([]);
+  await settleApp();
+});
+
+test('a heart renders no other row, from the tap to the response', async () => {
+  await renderFavourites('agenda');
+  Touchable.mockClear();
+
+  await pressControl(ADD_LABEL);
+
+  const names = Touchable.mock.calls.flatMap(([{ label }]) => label.match(/Fecha \d/g) ?? []);
+  expect(new Set(names)).toEqual(new Set(['Fecha 1']));
+});
+
+test('a refresh does not undo a pending favourite', async () => {
+  const app = await renderFavourites('agenda', {}, { toggleFavourite: neverRespond });
+  await pressControl(ADD_LABEL);
+
+  await refetchFavourites(app);
+
+  expect(screen.getByRole('button', { name: REMOVE_LABEL })).toBeVisible();
+});
+
+test('a slow refresh that predates an accepted favourite does not undo it', async () => {
+  const app = await renderFavourites('agenda');
+  app.backend.responses.listFavourites = () =>
+    new Promise((resolve) => setTimeout(resolve, 5000, { bands: [], events: [] }));
+  await refetchFavourites(app);
+  app.backend.responses.listFavourites = neverRespond;
+
+  await pressControl(ADD_LABEL);
+  await advanceTime(6000);
+
+  expect(screen.getByRole('button', { name: REMOVE_LABEL })).toBeVisible();
+});
+
+test('a refused favourite shows its message and empties the heart', async () => {
+  const toggleFavourite = refuseWith(409, 'favouriteLimitReached');
+  await renderFavourites('agenda', {}, { toggleFavourite });
+
+  await pressControl(ADD_LABEL);
+
+  expect(screen.getByText(/^Has llegado al máximo de favoritos/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: ADD_LABEL })).toBeVisible();
+});
+
+test('"Solo favoritos" asks the server for the favourites', async () => {
+  const { backend } = await renderFavourites('agenda');
+
+  await pressControl('Solo favoritos', 'checkbox');
+
+  expect(backend.getInputs('listEvents')).toEqual([{}, { favouritesOnly: true }]);
+});
+
+test('offline, "Solo favoritos" lists the events of favourite bands and pending favourites', async () => {
+  const app = await renderFavourites('agenda', { bands: events[3].bands });
+  await app.setOnline(false);
+  await pressControl(ADD_LABEL);
+
+  await pressControl('Solo favoritos', 'checkbox');
+
+  const rows = screen.getAllByRole('button', { name: /^Fecha \d/ });
+  expect(rows).toHaveLength(2);
+  expect(rows[0]).toHaveTextContent(/Fecha 1/);
+  expect(rows[1]).toHaveTextContent(/Fecha 3/);
+});
+
+test('the Agenda header shows the next favourite that is neither past nor cancelled', async () => {
+  await renderFavourites('agenda', {
+    events: [pastEvent, { ...events[0], status: 'cancelled' }, events[2], events[4]],
+  });
+
+  expect(screen.getByRole('button', { name: /^Tu próximo concierto.*Fecha 2/ })).toBeVisible();
+});
+
+test('Profile keeps a past favourite with its label', async () => {
+  await renderFavourites('profile', { events: [pastEvent] });
+
+  expect(screen.getByRole('button', { name: /^Fin de gira/ })).toHaveTextContent(/Pasado/);
+});
+
+test('with 1,000 favourites, Profile and the full lists mount at most 60 rows', async () => {
+  const manyEvents = buildEvents(500);
+  const countRows = () => screen.getAllByLabelText(/^(Fecha|Banda) \d/).length;
+  await renderFavourites('profile', {
+    events: manyEvents,
+    bands: manyEvents.map(({ bands }) => bands[0]),
+  });
+  expect(countRows()).toBeLessThanOrEqual(60);
+
+  await pressControl('Ver todas las bandas favoritas');
+  expect(countRows()).toBeLessThanOrEqual(60);
+  await pressControl('Volver');
+  await pressControl('Ver todos los eventos favoritos');
+  expect(countRows()).toBeLessThanOrEqual(60);
+});
+
+test('a removed favourite keeps its row in the open list, so that it can be restored', async () => {
+  const { backend } = await renderFavourites('profile/events', { events });
+
+  await pressControl(REMOVE_LABEL);
+  await pressControl(ADD_LABEL);
+
+  const states = backend.getInputs('toggleFavourite').map(({ isFavourite }) => isFavourite);
+  expect(states).toEqual([false, true]);
+});
+
+test.each([
+  ['profile', 'Descubrir bandas', 'Bandas'],
+  ['profile/events', 'Buscar conciertos', 'Agenda'],
+])('the empty state of %s leads from "%s" to %s', async (path, actionTitle, expectedHeading) => {
+  await renderFavourites(path);
+
+  await pressControl(actionTitle);
+
+  expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+  expect(
+    screen.getAllByRole('heading', { name: 'Agenda', includeHiddenElements: true }),
+  ).toHaveLength(1);
+});
