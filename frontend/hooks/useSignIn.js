@@ -1,10 +1,8 @@
 import { SECOND_MS } from '@estruendo/common/durations';
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState, useSyncExternalStore } from 'react';
+import { useRef, useState } from 'react';
 import { buildQueryKey } from '../services/queryClient';
-import { useAdapters, useServices } from './useServices';
-
-const COUNTDOWN_INTERVAL_MS = 250;
+import { useServices } from './useServices';
 
 const startSession = async ({ session, queryClient }, accountId) => {
   const profile = await session.signIn(accountId);
@@ -23,19 +21,6 @@ export const useCodeRequest = (initialResendAtMs = 0) => {
     onError: (error) => setResendAtMs(addToNow(error.details.retryAfterSeconds ?? 0)),
   });
   return { ...mutation, resendAtMs };
-};
-
-const subscribeToClock = (listener) => {
-  const intervalId = setInterval(listener, COUNTDOWN_INTERVAL_MS);
-  return () => clearInterval(intervalId);
-};
-
-/** Returns the seconds until `resendAtMs`. It reads the clock: timers stop in the background. */
-export const useResendDelaySeconds = (resendAtMs) => {
-  const { device } = useAdapters();
-  return useSyncExternalStore(subscribeToClock, () =>
-    Math.max(Math.ceil((resendAtMs - device.getNow()) / SECOND_MS), 0),
-  );
 };
 
 /** A mutation of the code that was sent to `email`. */

@@ -60,6 +60,7 @@ export const createServices = ({ config, adapters }) => {
     storage,
     auth,
     api,
+    device,
     offlineCache,
     writeQueue,
     onExpiry: () => showError(i18n.t('errors.unauthenticated')),

@@ -11,6 +11,7 @@ export const createSession = ({
   storage,
   auth,
   api,
+  device,
   offlineCache,
   writeQueue,
   onExpiry,
@@ -28,7 +29,11 @@ export const createSession = ({
     writeQueue.close();
     store.dispatch(setAccountId(null));
     store.dispatch(resetAccountPreferences());
-    await Promise.all([storedAccountId.remove(), offlineCache.removeAccountData()]);
+    await Promise.all([
+      storedAccountId.remove(),
+      offlineCache.removeAccountData(),
+      device.clearCachedFiles(),
+    ]);
   };
 
   const watchAuth = () => {

@@ -3,10 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useCodeRequest } from '../../hooks/useSignIn';
+import { getSignInErrorMessage } from '../../utils/signIn';
 import FormTextField from '../form/FormTextField';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
-import SignInError from './SignInError';
+import ErrorNotice from '../ui/ErrorNotice';
 
 const EmailForm = ({ ref }) => {
   const { t } = useTranslation();
@@ -35,7 +36,7 @@ const EmailForm = ({ ref }) => {
         enterKeyHint="send"
         onSubmitEditing={codeRequest.isPending ? undefined : form.submit}
       />
-      <SignInError error={codeRequest.error} />
+      <ErrorNotice message={codeRequest.error && getSignInErrorMessage(codeRequest.error)} />
       <Button
         title={t('signIn.sendCode')}
         isLoading={codeRequest.isPending}

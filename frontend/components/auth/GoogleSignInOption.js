@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGoogleSignIn } from '../../hooks/useSignIn';
 import { createUseStyles } from '../../theme';
+import { getSignInErrorMessage } from '../../utils/signIn';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
+import ErrorNotice from '../ui/ErrorNotice';
 import Row from '../ui/Row';
-import SignInError from './SignInError';
 
 const GoogleSignInOption = () => {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ const GoogleSignInOption = () => {
         isLoading={isPending}
         onPress={mutate}
       />
-      <SignInError error={error} />
+      <ErrorNotice message={error && getSignInErrorMessage(error)} />
     </>
   );
 };

@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCodeRequest, useResendDelaySeconds } from '../../hooks/useSignIn';
+import { useCountdown } from '../../hooks/useCountdown';
+import { useCodeRequest } from '../../hooks/useSignIn';
 import { useToast } from '../../hooks/useToast';
 import { useTheme } from '../../theme';
-import { formatDelay } from '../../utils/signIn';
+import { formatDelay, getSignInErrorMessage } from '../../utils/signIn';
 import Avatar from '../ui/Avatar';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
+import ErrorNotice from '../ui/ErrorNotice';
 import Row from '../ui/Row';
 import RowText from '../ui/RowText';
-import SignInError from './SignInError';
 
 const ResendCard = ({ email, initialResendAtMs, onResent }) => {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ const ResendCard = ({ email, initialResendAtMs, onResent }) => {
   const { isLargeText } = useTheme();
   const { showSuccess } = useToast();
   const codeRequest = useCodeRequest(initialResendAtMs);
-  const delaySeconds = useResendDelaySeconds(codeRequest.resendAtMs);
+  const delaySeconds = useCountdown(codeRequest.resendAtMs);
 
   const handleResent = () => {
     showSuccess(t('signIn.code.resent'));
@@ -31,7 +32,7 @@ const ResendCard = ({ email, initialResendAtMs, onResent }) => {
         {!isLargeText && <Avatar artwork="cassette-violet" size={56} />}
         <RowText title={t('signIn.code.missingTitle')} detail={t('signIn.code.missingMessage')} />
       </Row>
-      <SignInError error={codeRequest.error} />
+      <ErrorNotice message={codeRequest.error && getSignInErrorMessage(codeRequest.error)} />
       <Column gap="xs">
         <Button
           variant="outline"

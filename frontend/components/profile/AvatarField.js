@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { useImageUpload } from '../../hooks/useImageUpload';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
 import Field from '../ui/Field';
 import Row from '../ui/Row';
 import ProfileAvatar from './ProfileAvatar';
 
-/** `upload` is the result of useImageUpload. */
-const AvatarField = ({ upload, value, error, onChange }) => {
+const AvatarField = ({ value, error, onChange }) => {
   const { t } = useTranslation();
+  const upload = useImageUpload('avatar');
 
   const changeAvatar = async () => {
     const avatarUrl = await upload.uploadImage();

@@ -7,7 +7,6 @@ import {
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useImageUpload } from '../../hooks/useImageUpload';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSubmitWrite } from '../../hooks/useSubmitWrite';
 import { useToast } from '../../hooks/useToast';
@@ -25,8 +24,7 @@ import AvatarField from './AvatarField';
 const ProfileForm = ({ profile }) => {
   const { t } = useTranslation();
   const submitWrite = useSubmitWrite();
-  const { showInfo, showSuccess } = useToast();
-  const upload = useImageUpload('avatar');
+  const { showSuccess } = useToast();
   const [initialValues] = useState(() => toProfileFormValues(profile));
   const form = useSchemaForm({
     schema: updateProfileSchema,
@@ -40,17 +38,12 @@ const ProfileForm = ({ profile }) => {
     },
   });
   const { control } = form;
-  const [bio, country] = useWatch({ control, name: ['bio', 'country'] });
-  const submit = upload.isUploading ? () => showInfo(t('editProfile.uploading')) : form.submit;
+  const country = useWatch({ control, name: 'country' });
 
   return (
-    <FormScreen
-      form={{ ...form, submit }}
-      title={t('editProfile.title')}
-      submitTitle={t('actions.save')}
-    >
+    <FormScreen form={form} title={t('editProfile.title')} submitTitle={t('actions.save')}>
       <OfflineBanner />
-      <FormField control={control} name="avatarUrl" component={AvatarField} upload={upload} />
+      <FormField control={control} name="avatarUrl" component={AvatarField} />
       <FormTextField
         control={control}
         name="displayName"
@@ -68,7 +61,7 @@ const ProfileForm = ({ profile }) => {
         name="bio"
         label={t('editProfile.bio')}
         placeholder={t('editProfile.bioPlaceholder')}
-        hint={t('editProfile.bioHint', { length: [...bio].length, maxLength: MAX_BIO_LENGTH })}
+        characterLimit={MAX_BIO_LENGTH}
         multiline
       />
       <FormField

@@ -25,6 +25,7 @@ const getStoredText = ({ adapters }) => [...adapters.storage.values].join();
 const expectSignedOut = (app) => {
   expect(screen.getByText('Tu sitio en primera fila')).toBeVisible();
   expect(app.adapters.auth.signOut).toHaveBeenCalled();
+  expect(app.adapters.device.clearCachedFiles).toHaveBeenCalled();
   expect(getStoredText(app)).not.toMatch(ACCOUNT_DATA_PATTERN);
 };
 
