@@ -4,6 +4,7 @@ const TRIVIA_MODES = ['daily', 'random'];
 const TRIVIA_DIFFICULTIES = ['easy', 'medium', 'hard'];
 const ROUND_QUESTION_COUNT = 10;
 const TRIVIA_OPTION_COUNT = 4;
+const OPTION_LETTERS = 'ABCD';
 const TIMEOUT_ANSWER = -1;
 
 /** `answers[i]` is the option index chosen for `questions[i]`, or TIMEOUT_ANSWER. */
@@ -38,6 +39,7 @@ module.exports = {
   TRIVIA_DIFFICULTIES,
   ROUND_QUESTION_COUNT,
   TRIVIA_OPTION_COUNT,
+  OPTION_LETTERS,
   TIMEOUT_ANSWER,
   calculateTriviaScore,
   calculateCurrentStreak,

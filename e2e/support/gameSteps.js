@@ -24,6 +24,10 @@ const completePersonalityTest = async ({ page }, optionIndex = 0) => {
 
 /** Presses the share button `name`. Resolves to the `{ message, imageDataUrl }` that it shares. */
 const captureShare = async ({ page }, name) => {
+  // The browser's capture measures baselines in a hidden element, which must not follow fontScale.
+  await page.addStyleTag({
+    content: 'body > [style*="visibility: hidden"] { text-size-adjust: 100% }',
+  });
   await pressButton(page, name);
   const share = await page.waitForFunction(() =>
     globalThis.estruendoServices.adapters.sharing.shares.pop(),

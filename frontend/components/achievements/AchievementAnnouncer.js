@@ -6,7 +6,7 @@ import { useNewAchievement } from '../../hooks/useAchievements';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectVisibleToast } from '../../store/toastsSlice';
 import { SCREEN_PADDING, SPACING, createUseStyles } from '../../theme';
-import FadeIn from '../games/FadeIn';
+import FadeIn from '../ui/FadeIn';
 import NewAchievementCard from './NewAchievementCard';
 
 const BANNER_DURATION_MS = 4000;

@@ -5,7 +5,7 @@ import { Animated, View } from 'react-native';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADII, SPACING, createUseStyles, useTheme } from '../../theme';
-import FadeIn from '../games/FadeIn';
+import FadeIn from '../ui/FadeIn';
 import AppText from '../ui/AppText';
 import Row from '../ui/Row';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import GameTile from '../games/GameTile';
+import PosterTile from '../ui/PosterTile';
 import Grid from '../ui/Grid';
 import { RECORD_ARTWORK } from './recordArtwork';
 
@@ -8,7 +8,7 @@ const RecordTypeGrid = ({ recordTypes, onSelect }) => {
   return (
     <Grid>
       {recordTypes.map((recordType) => (
-        <GameTile
+        <PosterTile
           key={recordType}
           title={t(`editor.types.${recordType}.title`)}
           artwork={RECORD_ARTWORK[recordType]}

@@ -1,3 +1,4 @@
+import { OPTION_LETTERS } from '@estruendo/common/trivia';
 import { View } from 'react-native';
 import { RADII, SPACING, createUseStyles, useTheme } from '../../theme';
 import AppText from '../ui/AppText';
@@ -5,8 +6,6 @@ import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import RowText from '../ui/RowText';
 import Touchable from '../ui/Touchable';
-
-const OPTION_LETTERS = 'ABCD';
 
 /** One option of a question. `mark` is `{ icon, color }` for an option that is highlighted. */
 const AnswerOption = ({ index, text, mark, ...props }) => {

@@ -4,7 +4,7 @@ import { MIN_HEIGHTS, SPACING, useTheme } from '../../theme';
 import AppText from '../ui/AppText';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
-import FadeIn from './FadeIn';
+import FadeIn from '../ui/FadeIn';
 
 /** A question's `text` above its options, `children`. `accessory` goes beside `overline`. */
 const Question = ({ overline, accessory, text, children }) => {

@@ -30,7 +30,7 @@ const ShareCard = ({
       <Poster
         image={image}
         minHeight={SHARE_CARD_SIZE.minHeight}
-        fadeHeight={140}
+        fadeHeight={104}
         style={style}
         contentStyle={[styles.content, isCentered && styles.centered]}
       >

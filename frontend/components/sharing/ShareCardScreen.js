@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useShareCard } from '../../hooks/useShareCard';
-import FadeIn from '../games/FadeIn';
+import FadeIn from '../ui/FadeIn';
 import Button from '../ui/Button';
 import Screen from '../ui/Screen';
 import ScrollContent from '../ui/ScrollContent';

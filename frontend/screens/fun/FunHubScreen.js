@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import GameTile from '../../components/games/GameTile';
+import PosterTile from '../../components/ui/PosterTile';
 import TriviaStatsCard from '../../components/games/TriviaStatsCard';
 import Grid from '../../components/ui/Grid';
 import OfflineBanner from '../../components/ui/OfflineBanner';
@@ -38,7 +38,7 @@ const FunHubScreen = ({ navigation }) => {
         <TriviaStatsCard />
         <Grid>
           {Object.entries(TILES).map(([name, { artwork, screen, params }]) => (
-            <GameTile
+            <PosterTile
               key={name}
               title={t(`games.tiles.${name}`)}
               artwork={artwork}

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme';
-import AppText from '../ui/AppText';
-import Poster from '../ui/Poster';
-import Touchable from '../ui/Touchable';
+import AppText from './AppText';
+import Poster from './Poster';
+import Touchable from './Touchable';
 
-const GameTile = ({ title, artwork, onPress }) => (
+const PosterTile = ({ title, artwork, onPress }) => (
   <Touchable label={title} onPress={onPress} style={styles.tile}>
     <Poster
       image={{ artwork }}
@@ -31,4 +31,4 @@ const styles = StyleSheet.create({
   content: { paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingBottom: SPACING.sm },
 });
 
-export default GameTile;
+export default PosterTile;
