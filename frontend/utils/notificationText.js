@@ -42,32 +42,44 @@ const describeEnd = ({ endsAt, endOffsetMinutes }) => {
     : translate('noEnd');
 };
 
-const describeDateAndVenue = ({ event, createdAt }) => {
+const describeDate = ({ event, createdAt }) => {
+  if (event.status === 'postponed') {
+    return translate('noDate');
+  }
   const isThisYear = isSameYear(getEventDates(event).firstDate, createdAt);
-  const date = isThisYear ? formatShortEventDate(event) : formatStart(event, createdAt);
-  return joinDetails(event.status === 'postponed' ? translate('noDate') : date, formatVenue(event));
+  return isThisYear ? formatShortEventDate(event) : formatStart(event, createdAt);
 };
 
-/** Describes the changes that a notification's kind does not imply. */
-const describeChanges = ({ event, previousEvent, changedFields, addedBands, removedBands }) => {
-  const hasChanged = (field) => changedFields.includes(field);
-  return [
-    (hasChanged('venue') || hasChanged('city')) &&
-      translate('moved', {
-        from: hasChanged('city') ? formatVenue(previousEvent) : previousEvent.venue,
-        to: hasChanged('city') ? formatVenue(event) : event.venue,
-      }),
-    hasChanged('endsAt') && !hasChanged('startsAt') && describeEnd(event),
-    describeBands('addedBands', addedBands),
-    describeBands('removedBands', removedBands),
-  ];
+const describeDateAndVenue = (notification) =>
+  joinDetails(describeDate(notification), formatVenue(notification.event));
+
+const describeMove = ({ event, previousEvent, changedFields }) => {
+  if (changedFields.includes('city')) {
+    return translate('moved', { from: formatVenue(previousEvent), to: formatVenue(event) });
+  }
+  return changedFields.includes('venue')
+    ? translate('moved', { from: previousEvent.venue, to: formatVenue(event) })
+    : null;
 };
 
-const describeUpdate = (notification, labelName = notification.kind) => ({
-  label: translate(`labels.${labelName}`),
-  subject: notification.event.name,
-  lines: [...describeChanges(notification), describeDateAndVenue(notification)],
-});
+const describeLineupChanges = ({ addedBands, removedBands }) => [
+  describeBands('addedBands', addedBands),
+  describeBands('removedBands', removedBands),
+];
+
+const describeUpdate = (notification, labelName = notification.kind) => {
+  const move = describeMove(notification);
+  return {
+    label: translate(`labels.${labelName}`),
+    subject: notification.event.name,
+    lines: [
+      move,
+      notification.changedFields.includes('endsAt') && describeEnd(notification.event),
+      ...describeLineupChanges(notification),
+      move ? describeDate(notification) : describeDateAndVenue(notification),
+    ],
+  };
+};
 
 const describeRelease = ({ kind, release }) => ({
   label: translate(`labels.${kind}`),
@@ -101,14 +113,15 @@ const DESCRIBERS = {
   }),
   eventRescheduled: (notification) => {
     const { event, previousEvent, createdAt } = notification;
-    const details = joinDetails(formatStart(event, createdAt), formatVenue(event));
     const isSameDate = getEventDates(event).firstDate === getEventDates(previousEvent).firstDate;
     return {
-      ...describeUpdate(notification, isSameDate ? 'scheduleChanged' : 'eventRescheduled'),
+      label: translate(isSameDate ? 'labels.scheduleChanged' : 'labels.eventRescheduled'),
+      subject: event.name,
       lines: [
-        translate('currentDate', { details }),
+        translate('currentDate', { date: formatStart(event, createdAt) }),
         translate('previousDate', { date: formatStart(previousEvent, createdAt) }),
-        ...describeChanges(notification),
+        describeMove(notification) ?? formatVenue(event),
+        ...describeLineupChanges(notification),
       ],
     };
   },

@@ -64,13 +64,13 @@ const NotificationRow = ({ notification, now }) => {
           <Icon name={icon} size={15} color={color} />
         </View>
       </View>
-      <Column isFlexible>
+      <Column isFlexible style={styles.text}>
         <View style={styles.heading}>
           <AppText variant="overline" color={color}>
             {label}
           </AppText>
           <View style={styles.status}>
-            <AppText variant="caption" color={isRead ? 'textSecondary' : 'textPrimary'}>
+            <AppText variant="caption" color="textSecondary">
               {age}
             </AppText>
             {!isRead && <View style={styles.unreadMark} />}
@@ -79,8 +79,12 @@ const NotificationRow = ({ notification, now }) => {
         <AppText variant="title" maxLineCount={2}>
           {subject}
         </AppText>
-        {lines.map((line) => (
-          <AppText key={line} variant="caption" color="textSecondary">
+        {lines.map((line, index) => (
+          <AppText
+            key={line}
+            variant="caption"
+            color={index === 0 ? 'textPrimary' : 'textSecondary'}
+          >
             {line}
           </AppText>
         ))}
@@ -117,6 +121,7 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.background,
   },
+  text: { gap: 3 },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

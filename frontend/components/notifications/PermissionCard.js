@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { usePushPermission } from '../../hooks/usePushPermission';
+import { useTheme } from '../../theme';
 import Card from '../ui/Card';
 import ListRow from '../ui/ListRow';
 
 /** Leads to the system's prompt or settings while the phone may not show notifications. */
 const PermissionCard = () => {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const { permission, requestPermission, openSystemSettings } = usePushPermission();
   const rowProps = {
     undetermined: { icon: 'notifications-outline', color: 'accent', onPress: requestPermission },
@@ -17,7 +19,8 @@ const PermissionCard = () => {
       <Card isList>
         <ListRow
           title={t(`notificationSettings.${permission}.title`)}
-          detail={t(`notificationSettings.${permission}.detail`)}
+          detail={!isLargeText && t(`notificationSettings.${permission}.detail`)}
+          trailing={isLargeText ? null : undefined}
           {...rowProps}
         />
       </Card>

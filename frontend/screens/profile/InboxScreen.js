@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import NotificationRow, {
   NOTIFICATION_IMAGE_SIZE,
 } from '../../components/notifications/NotificationRow';
@@ -14,16 +15,19 @@ import StateView from '../../components/ui/StateView';
 import { useAccountId } from '../../hooks/useAccountId';
 import { useInbox } from '../../hooks/useNotifications';
 import { useNow } from '../../hooks/useNow';
+import { MIN_HEIGHTS } from '../../theme';
 
 const InboxHeading = ({ inbox: { unreadCount, markAllRead } }) => {
   const { t } = useTranslation();
-  return unreadCount > 0 ? (
-    <Section
-      title={t('inbox.unreadCount', { unreadCount })}
-      action={{ title: t('inbox.markAllRead'), icon: 'checkmark-done', onPress: markAllRead }}
-    />
-  ) : (
-    <Section title={t('inbox.allRead')} />
+  const hasUnread = unreadCount > 0;
+  const action = { title: t('inbox.markAllRead'), icon: 'checkmark-done', onPress: markAllRead };
+  return (
+    <View style={styles.heading}>
+      <Section
+        title={hasUnread ? t('inbox.unreadCount', { unreadCount }) : t('inbox.allRead')}
+        action={hasUnread ? action : undefined}
+      />
+    </View>
   );
 };
 
@@ -97,5 +101,9 @@ const InboxScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  heading: { minHeight: MIN_HEIGHTS.touchTarget, justifyContent: 'center' },
+});
 
 export default InboxScreen;

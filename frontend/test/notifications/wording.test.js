@@ -76,9 +76,9 @@ test.each([
     }),
     [
       'Cambio de fecha: Gira Hierro y Ceniza',
-      'Ahora: Vie 2 abr · 21:00 · La Nave, Madrid',
+      'Ahora: Vie 2 abr · 21:00',
       'Antes: Vie 5 mar · 21:00',
-      'Pasa de Sala Caldera a La Nave',
+      'Pasa de Sala Caldera a La Nave, Madrid',
     ],
   ],
   [
@@ -86,8 +86,9 @@ test.each([
     buildUpdate('eventRescheduled', ['startsAt'], { startsAt: '2028-03-05T20:00:00.000Z' }),
     [
       'Cambio de fecha: Gira Hierro y Ceniza',
-      'Ahora: 5 mar 2028 · 21:00 · Sala Caldera, Madrid',
+      'Ahora: 5 mar 2028 · 21:00',
       'Antes: Vie 5 mar · 21:00',
+      'Sala Caldera, Madrid',
     ],
   ],
   [
@@ -95,8 +96,9 @@ test.each([
     buildUpdate('eventRescheduled', ['startsAt'], { startsAt: '2027-03-05T19:30:00.000Z' }),
     [
       'Cambio de horario: Gira Hierro y Ceniza',
-      'Ahora: Vie 5 mar · 20:30 · Sala Caldera, Madrid',
+      'Ahora: Vie 5 mar · 20:30',
       'Antes: Vie 5 mar · 21:00',
+      'Sala Caldera, Madrid',
     ],
   ],
   [
@@ -120,7 +122,7 @@ test.each([
     [
       'Cambio de lugar: Gira Hierro y Ceniza',
       'Pasa de Sala Caldera, Madrid a La Nave, Getafe',
-      'Vie 5 mar · 21:00 · La Nave, Getafe',
+      'Vie 5 mar · 21:00',
     ],
   ],
   [
