@@ -21,7 +21,7 @@ const renderAgenda = (push) =>
   });
 
 test.each([
-  [/^Conciertos/, { notifyConcerts: false }],
+  [/^Conciertos,/, { notifyConcerts: false }],
   [/^Lanzamientos/, { notifyReleases: false }],
   [/^Trivia/, { notifyTrivia: false }],
   [/^En mi ciudad, Conciertos nuevos en Bilbao/, { notifyCityConcerts: true }],
