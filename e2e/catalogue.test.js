@@ -55,13 +55,13 @@ test('sharing an event sends its text and a picture of its card', async (testCon
 test('the bands browser groups a search by country and city', async (testContext) => {
   const { page } = await openApp(testContext, { path: '/bands' });
 
-  await page.getByRole('searchbox').fill('catedral hundida');
+  await page.getByRole('searchbox').fill('nandu');
 
-  await page.getByRole('button', { name: /^Catedral Hundida/ }).waitFor();
+  await page.getByRole('button', { name: /^Ñandú Negro/ }).waitFor();
   assert.deepEqual(await page.getByRole('heading').allTextContents(), [
     'Bandas',
-    'España',
-    'Bilbao',
+    'Argentina',
+    'Buenos Aires',
   ]);
 });
 
