@@ -9,14 +9,13 @@ const WEB_URL_PATTERN = /^https?:\/\/[^\s/?#@]+(?:[/?#]\S*)?$/i;
 // Firestore refuses a query value over 1,500 bytes, and normalizing can turn 1 character into 15.
 const MAX_NAME_KEY_LENGTH = 400;
 
-const isName = (value) => {
-  const keyLength = normalizeSearchText(value).length;
-  return keyLength > 0 && keyLength <= MAX_NAME_KEY_LENGTH;
-};
+const hasKeyLength = ({ length }) => length > 0 && length <= MAX_NAME_KEY_LENGTH;
 
-// Date cannot parse a leap second, and ISO strings sort correctly only with four-digit years.
+const isName = (value) => hasKeyLength(value) && hasKeyLength(normalizeSearchText(value));
+
+// Date cannot parse a leap second, and the ISO string of the year 10000 would sort first.
 const isInstant = (value) =>
-  addFormats.get('date-time').validate(value) && /^\d{4}-/.test(new Date(value).toJSON());
+  addFormats.get('date-time').validate(value) && new Date(value).getUTCFullYear() <= 9999;
 
 // Each format's name is also the code of its field error.
 const FORMATS = {

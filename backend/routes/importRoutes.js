@@ -6,7 +6,8 @@ const { importRecords } = require('../controllers/importController');
 const importRecordsSchema = buildObjectSchema(
   {
     recordType: { type: 'string', enum: IMPORT_RECORD_TYPES },
-    fileBase64: { type: 'string', pattern: '^[A-Za-z0-9+/=\\r\\n]*$' },
+    // A pattern that spans megabytes of non-Latin text overflows the stack.
+    fileBase64: { type: 'string', not: { pattern: '[^A-Za-z0-9+/=\\r\\n]' } },
     isDryRun: { type: 'boolean', default: false },
   },
   ['recordType', 'fileBase64'],

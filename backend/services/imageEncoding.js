@@ -2,7 +2,13 @@ const { createFieldError } = require('../utils/ApiError');
 
 const MAX_STORED_BYTES = 300_000;
 const MAX_INPUT_PIXELS = 50_000_000;
-const INPUT_FORMATS = ['jpeg', 'png', 'webp', 'gif'];
+const HEX_SIGNATURE_BY_FORMAT = {
+  jpeg: /^ffd8ff/,
+  png: /^89504e470d0a1a0a/,
+  webp: /^52494646.{8}57454250/,
+  gif: /^47494638/,
+};
+const INPUT_FORMATS = Object.keys(HEX_SIGNATURE_BY_FORMAT);
 const SHRINK_FACTOR = 0.7;
 
 const openImage = (bytes) => {
@@ -30,14 +36,13 @@ const resizeWithinByteLimit = async (image, sidePixels, fit) => {
 
 /** Returns `{ bytes, contentType }`: upright, without metadata and within MAX_STORED_BYTES. */
 const encodeImage = async (inputBytes, { sidePixels, fit }) => {
-  if (inputBytes.length === 0) {
+  // sharp would identify an SVG by parsing all of it, which can exhaust the function's memory.
+  const hexHeader = inputBytes.toString('hex', 0, 12);
+  if (!Object.values(HEX_SIGNATURE_BY_FORMAT).some((signature) => signature.test(hexHeader))) {
     refuseUnreadableImage();
   }
   const image = openImage(inputBytes);
-  const { format, width, height } = await image.metadata().catch(refuseUnreadableImage);
-  if (!INPUT_FORMATS.includes(format)) {
-    refuseUnreadableImage();
-  }
+  const { width, height } = await image.metadata().catch(refuseUnreadableImage);
   if (width * height > MAX_INPUT_PIXELS) {
     const message = `must have at most ${MAX_INPUT_PIXELS} pixels; received ${width} x ${height}`;
     throw createFieldError('imageBase64', 'tooManyPixels', message);

@@ -126,3 +126,10 @@ test('every POST operation returns 413 for a body of 12 MB', async () => {
     assert.equal(`${name}: ${status}`, `${name}: 413`);
   }
 });
+
+test('importRecords returns 400 for 30 MB of base64 that end in an emoji', async () => {
+  const editor = await api.signInAsEditor();
+  const input = { recordType: 'band', fileBase64: `${'A'.repeat(30_000_000)}🤘` };
+
+  assert.equal((await editor.request('importRecords', input)).status, 400);
+});
