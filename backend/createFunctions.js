@@ -5,9 +5,19 @@ const { onSchedule } = require('firebase-functions/scheduler');
 const memoize = require('lodash/memoize');
 const { createApp } = require('./app');
 const { REGION } = require('./config/region');
+const { API_FUNCTION_TIMEOUT_SECONDS } = require('./config/timeouts');
 const { finishAccountDeletions } = require('./jobs/finishAccountDeletions');
 const { refreshNews } = require('./jobs/refreshNews');
 const { sendNotifications } = require('./jobs/sendNotifications');
+
+// The concurrent requests share the memory, and a 50 megapixel upload decodes to 200 MB.
+const API_LIMITS = {
+  memory: '1GiB',
+  concurrency: 80,
+  maxInstances: 20,
+  timeoutSeconds: API_FUNCTION_TIMEOUT_SECONDS,
+};
+const JOB_LIMITS = { memory: '512MiB', concurrency: 4, maxInstances: 5, timeoutSeconds: 540 };
 
 /**
  * Returns the deployable functions. `createDependencies` runs on the first invocation, because
@@ -17,11 +27,11 @@ const createFunctions = ({ createDependencies, secrets = [] }) => {
   initializeApp();
   const getDependencies = memoize(createDependencies);
   const getApp = memoize(() => createApp(getDependencies()));
-  const options = { region: REGION, secrets, memory: '512MiB', maxInstances: 20 };
-  const jobOptions = { ...options, timeoutSeconds: 540 };
+  const apiOptions = { ...API_LIMITS, region: REGION, secrets };
+  const jobOptions = { ...JOB_LIMITS, region: REGION, secrets };
 
   return {
-    api: onRequest(options, (request, response) => getApp()(request, response)),
+    api: onRequest(apiOptions, (request, response) => getApp()(request, response)),
     refreshNews: onSchedule({ ...jobOptions, schedule: 'every 15 minutes' }, () =>
       refreshNews(getDependencies()),
     ),

@@ -3,14 +3,15 @@ const { createFeedClient } = require('./adapters/feedClient');
 const { createInboxPushGateway } = require('./adapters/inboxPushGateway');
 const { createSmtpMailer } = require('./adapters/smtpMailer');
 const { IP_LIMITS } = require('./config/ipLimits');
+const { declareParams } = require('./config/params');
 const { getRequiredSetting } = require('./config/settings');
 const { createFunctions } = require('./createFunctions');
 
 module.exports = createFunctions({
-  secrets: ['HASH_KEY', 'SMTP_URL', 'AI_API_KEY'],
+  secrets: declareParams(__dirname),
   createDependencies: () => ({
     getNow: () => new Date(),
-    getClientIp: (request) => request.ip ?? 'unknown',
+    getClientIp: (request) => request.ip,
     hashKey: getRequiredSetting('HASH_KEY'),
     ipLimits: IP_LIMITS,
     supportEmail: getRequiredSetting('SUPPORT_EMAIL'),

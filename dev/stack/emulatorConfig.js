@@ -12,7 +12,7 @@ const writeJsonFile = async (filePath, value) => {
 };
 
 // The CLI takes ports only from a file, so each run has its own copy of firebase.dev.json.
-const buildFirebaseConfig = async (directory, ports, listenHost) => {
+const buildFirebaseConfig = async (directory, { ports, listenHost, functionsDirectory }) => {
   const { websocket, ...internalPorts } = await getFreePorts([
     'websocket',
     'hub',
@@ -20,7 +20,10 @@ const buildFirebaseConfig = async (directory, ports, listenHost) => {
     'eventarc',
     'tasks',
   ]);
-  const source = path.relative(directory, getRootPath(devConfig.functions.source));
+  const source = path.relative(
+    directory,
+    functionsDirectory ?? getRootPath(devConfig.functions.source),
+  );
   return {
     functions: { ...devConfig.functions, source },
     firestore: mapValues(devConfig.firestore, (filePath) => getRootPath(filePath)),
@@ -36,8 +39,8 @@ const buildFirebaseConfig = async (directory, ports, listenHost) => {
 };
 
 /** Writes the Firebase CLI's configuration to `directory`. Resolves to the CLI's environment. */
-const configureFirebaseCli = async ({ directory, temporaryDirectory, ports, listenHost }) => {
-  const config = await buildFirebaseConfig(directory, ports, listenHost);
+const configureFirebaseCli = async ({ directory, temporaryDirectory, ...options }) => {
+  const config = await buildFirebaseConfig(directory, options);
   await writeJsonFile(path.join(directory, 'firebase.json'), config);
   // A recent `motd.fetched` stops the CLI from downloading its message of the day.
   await writeJsonFile(path.join(directory, 'configstore', 'firebase-tools.json'), {

@@ -43,7 +43,7 @@ const followOutput = (subprocess) =>
       if (line.includes('All emulators ready')) {
         resolve();
       } else if (line.includes('Failed to load function definition')) {
-        reject(new CommandError('The Functions emulator could not load dev/backend.'));
+        reject(new CommandError('The Functions emulator could not load the functions.'));
       }
     });
   });
@@ -60,15 +60,27 @@ const buildEmulatorEnvironment = (ports) => ({
  * Starts Auth, Firestore and, if `ports.functions` is set, Functions, until the command exits, and
  * points this process and its subprocesses at them. `dataDirectory` keeps the data between runs.
  * With `ports.inspector`, one worker process runs every function, one call at a time.
+ * `functionsDirectory` replaces dev/backend as the functions' source.
  */
-const startEmulators = async ({ ports, listenHost = LOOPBACK_HOST, dataDirectory }) => {
+const startEmulators = async ({
+  ports,
+  listenHost = LOOPBACK_HOST,
+  dataDirectory,
+  functionsDirectory,
+}) => {
   assertEmulatorsAreInstalled();
   console.error('Starting the Firebase emulators…');
   Object.assign(process.env, buildEmulatorEnvironment(ports));
   const directory = createDirectoryUntilExit(getOutputPath('emulators-'));
   // Not in .output: it holds Unix sockets, whose paths are limited to about 100 bytes.
   const temporaryDirectory = createDirectoryUntilExit(path.join(os.tmpdir(), 'estruendo-'));
-  const env = await configureFirebaseCli({ directory, temporaryDirectory, ports, listenHost });
+  const env = await configureFirebaseCli({
+    directory,
+    temporaryDirectory,
+    ports,
+    listenHost,
+    functionsDirectory,
+  });
   const emulatorNames = ['auth', 'firestore', 'functions'].filter((name) => ports[name]);
   const dataArguments = dataDirectory ? ['--import', dataDirectory, '--export-on-exit'] : [];
   const inspectArguments = ports.inspector ? ['--inspect-functions', String(ports.inspector)] : [];
@@ -113,4 +125,9 @@ const ensureEmulators = async () => {
   await startEmulators({ ports: await getFreePorts(['auth', 'firestore']) });
 };
 
-module.exports = { buildEmulatorEnvironment, startEmulators, ensureEmulators };
+module.exports = {
+  createDirectoryUntilExit,
+  buildEmulatorEnvironment,
+  startEmulators,
+  ensureEmulators,
+};
