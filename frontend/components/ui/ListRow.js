@@ -6,7 +6,7 @@ import Touchable from './Touchable';
 
 /**
  * A tappable row: `icon` or `leading`, `title` and `detail`, then `trailing` (a chevron by
- * default). At large text the leading decoration gives way to the text.
+ * default). At large text the decorations give way to the text.
  */
 const ListRow = ({ icon, leading, title, detail, color, trailing, style, ...props }) => {
   const { isLargeText } = useTheme();
@@ -18,10 +18,9 @@ const ListRow = ({ icon, leading, title, detail, color, trailing, style, ...prop
     >
       {!isLargeText && (icon ? <Icon name={icon} color={color} /> : leading)}
       <RowText title={title} detail={detail} color={color} />
-      {trailing === undefined ? (
+      {trailing}
+      {trailing === undefined && !isLargeText && (
         <Icon name="chevron-forward" size={20} color="textSecondary" />
-      ) : (
-        trailing
       )}
     </Touchable>
   );

@@ -1,6 +1,6 @@
 import { Animated, View } from 'react-native';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
-import { RADII, createUseStyles } from '../../theme';
+import { RADII, createUseStyles, useTheme } from '../../theme';
 import ListRow from './ListRow';
 
 const THUMB_SIZE = 26;
@@ -9,6 +9,7 @@ const THUMB_TRAVEL = 20;
 /** The whole row is the switch, so that it is one large control with one label. */
 const SwitchRow = ({ value, onChange, ...props }) => {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const translateX = useAnimatedNumber(value ? THUMB_TRAVEL : 0);
   const indicator = (
     <View style={[styles.track, value && styles.activeTrack]}>
@@ -20,6 +21,7 @@ const SwitchRow = ({ value, onChange, ...props }) => {
       role="switch"
       aria-checked={value}
       trailing={indicator}
+      style={isLargeText && styles.stackedRow}
       onPress={() => onChange(!value)}
       {...props}
     />
@@ -27,6 +29,7 @@ const SwitchRow = ({ value, onChange, ...props }) => {
 };
 
 const useStyles = createUseStyles((colors) => ({
+  stackedRow: { flexDirection: 'column', alignItems: 'flex-start' },
   track: {
     padding: 2,
     paddingRight: 2 + THUMB_TRAVEL,
