@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSetlists } from '../../hooks/useSetlists';
-import Card from '../ui/Card';
-import Chip from '../ui/Chip';
-import ChipRow from '../ui/ChipRow';
+import ActionCard from '../profile/ActionCard';
 import Column from '../ui/Column';
 import Notice from '../ui/Notice';
-import RowText from '../ui/RowText';
 import Section from '../ui/Section';
 import SetlistRow, { SetlistRowsSkeleton } from './SetlistRow';
 
@@ -17,15 +14,12 @@ const NoSetlists = ({ query }) => {
   const navigation = useNavigation();
   if (query.data) {
     return (
-      <Card>
-        <RowText title={t('setlists.emptyTitle')} detail={t('setlists.emptyMessage')} />
-        <ChipRow>
-          <Chip
-            title={t('setlists.create')}
-            onPress={() => navigation.navigate('SetlistGenerator')}
-          />
-        </ChipRow>
-      </Card>
+      <ActionCard
+        artwork="cassette-violet"
+        title={t('setlists.emptyTitle')}
+        detail={t('setlists.emptyMessage')}
+        onPress={() => navigation.navigate('SetlistGenerator')}
+      />
     );
   }
   return query.error ? (
