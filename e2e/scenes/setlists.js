@@ -65,11 +65,16 @@ const memberScenes = [
     pressControl('Quitar canción'),
   ),
   buildEditorScene('delete', pressControl('Eliminar setlist')),
+  {
+    name: 'profile',
+    path: '/profile',
+    show: ({ page }) => page.getByText('Solo para fieles').scrollIntoViewIfNeeded(),
+  },
   { name: 'list' },
   ...buildListStateScenes('list', '/setlists', 'listSetlists'),
 ].map((scene) => ({
-  ...scene,
   path: '/setlists',
+  ...scene,
   prepare: chainSteps(signInWithSetlists, (app) => scene.prepare?.(app)),
 }));
 

@@ -5,6 +5,7 @@ import { useAccountId } from '../../hooks/useAccountId';
 import { getAiErrorMessage, isDailyLimitError } from '../../utils/aiErrors';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
+import ConnectionNotice from '../ui/ConnectionNotice';
 import ErrorNotice from '../ui/ErrorNotice';
 import Poster from '../ui/Poster';
 import PosterText from '../ui/PosterText';
@@ -12,7 +13,6 @@ import Screen from '../ui/Screen';
 import ScrollContent from '../ui/ScrollContent';
 import StackHeader from '../ui/StackHeader';
 import AiConsentSheet from './AiConsentSheet';
-import AiOfflineNotice from './AiOfflineNotice';
 
 const RequestStatus = ({ request: { data, error, reset } }) => {
   const { t } = useTranslation();
@@ -62,7 +62,7 @@ const AiFormScreen = ({ form, textsKey, artwork, actions, children }) => {
           </>
         }
       >
-        <AiOfflineNotice />
+        <ConnectionNotice message={t('ai.offline')} />
         <Poster image={{ artwork }} minHeight={170} style={styles.poster}>
           <PosterText
             titleVariant="display"

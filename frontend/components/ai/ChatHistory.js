@@ -6,8 +6,8 @@ import { SCREEN_PADDING, SPACING, useTheme } from '../../theme';
 import { formatChatDate } from '../../utils/chat';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
+import ConnectionNotice from '../ui/ConnectionNotice';
 import AiDisclaimer from './AiDisclaimer';
-import AiOfflineNotice from './AiOfflineNotice';
 import ChatAnswer from './ChatAnswer';
 import { QuestionBubble } from './ChatBubble';
 import PendingQuestion from './PendingQuestion';
@@ -64,7 +64,7 @@ const ChatHistory = ({ chat, footer, onEditQuestion }) => {
           ) : (
             !isLargeText && <AiDisclaimer />
           )}
-          <AiOfflineNotice />
+          <ConnectionNotice message={t('ai.offline')} />
           {footer}
         </View>
       }

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme';
 import Card from '../ui/Card';
+import ConnectionNotice from '../ui/ConnectionNotice';
 import ListRow from '../ui/ListRow';
 import QueryState, { hasContent } from '../ui/QueryState';
 import Skeleton, { SkeletonBlock } from '../ui/Skeleton';
 import StateView from '../ui/StateView';
 import AiDisclaimer from './AiDisclaimer';
-import AiOfflineNotice from './AiOfflineNotice';
 
 const SUGGESTION_ICONS = {
   agenda: 'calendar-outline',
@@ -36,7 +36,7 @@ const ChatWelcome = ({ query, onSelectQuestion }) => {
   }
   return (
     <>
-      <AiOfflineNotice />
+      <ConnectionNotice message={t('ai.offline')} />
       <StateView
         artwork="amplifier-teal"
         title={t('assistant.welcomeTitle')}

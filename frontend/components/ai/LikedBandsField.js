@@ -1,9 +1,8 @@
 import { MAX_LIKED_BAND_COUNT } from '@estruendo/common/schemas/ai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import BandChips from '../bands/BandChips';
 import BandPickerSheet from '../bands/BandPickerSheet';
-import Chip from '../ui/Chip';
-import ChipRow from '../ui/ChipRow';
 import Field from '../ui/Field';
 
 /** Shows `defaultBands` while `value` is null. */
@@ -31,21 +30,12 @@ const LikedBandsField = ({ value, defaultBands, error, onChange }) => {
 
   return (
     <Field label={label} error={error}>
-      <ChipRow>
-        {bands.map((band) => (
-          <Chip
-            key={band.id}
-            isSelected
-            icon="close"
-            title={band.name}
-            label={t('recommender.removeBand', { name: band.name })}
-            onPress={() => toggleBand(band)}
-          />
-        ))}
-        {bands.length < MAX_LIKED_BAND_COUNT && (
-          <Chip icon="add" title={t('recommender.addBand')} onPress={() => setIsPickerOpen(true)} />
-        )}
-      </ChipRow>
+      <BandChips
+        bands={bands}
+        canAdd={bands.length < MAX_LIKED_BAND_COUNT}
+        onAdd={() => setIsPickerOpen(true)}
+        onRemove={toggleBand}
+      />
       {isPickerOpen && (
         <BandPickerSheet
           title={label}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useShareCard } from '../../hooks/useShareCard';
 import { SPACING } from '../../theme';
 import { joinDetails } from '../../utils/catalogueText';
-import { SETLIST_ARTWORK, formatSetlistMessage } from '../../utils/setlists';
+import { formatSetlistMessage } from '../../utils/setlists';
 import AppText from '../ui/AppText';
 import Column from '../ui/Column';
 import IconButton from '../ui/IconButton';
@@ -45,7 +45,7 @@ const ShareSetlistButton = ({ setlist }) => {
     shareCard({
       message: formatSetlistMessage(setlist),
       card: {
-        image: { artwork: SETLIST_ARTWORK[setlist.mood] },
+        image: { artwork: 'crowd-violet' },
         overline: joinDetails(t('setlists.editorTitle'), setlist.bandName),
         title: setlist.title,
         children: <SongColumns songs={setlist.songs} />,

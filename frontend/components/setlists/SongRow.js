@@ -21,6 +21,10 @@ const SongRow = ({ title, position, isActive, onPress, onDragStart, onDragEnd })
     onDragStart();
   };
 
+  // The press also ends when DragList takes over the touch. Called before that handover is
+  // complete, `onDragEnd` would cancel the drag.
+  const endPress = () => queueMicrotask(onDragEnd);
+
   return (
     <View style={styles.cell}>
       <View style={[styles.row, isLargeText && styles.tallRow, isActive && styles.activeRow]}>
@@ -42,7 +46,7 @@ const SongRow = ({ title, position, isActive, onPress, onDragStart, onDragEnd })
           label={t('setlists.moveSong', { position, title })}
           onPress={onPress}
           onPressIn={startDrag}
-          onPressOut={onDragEnd}
+          onPressOut={endPress}
           style={isLargeText && styles.cornerHandle}
         />
       </View>

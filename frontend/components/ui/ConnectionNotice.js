@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useTheme } from '../../theme';
-import Notice from '../ui/Notice';
+import Notice from './Notice';
 
-const AiOfflineNotice = () => {
+/** While offline, says in `message` what needs a connection. */
+const ConnectionNotice = ({ message }) => {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   return (
@@ -11,10 +12,10 @@ const AiOfflineNotice = () => {
       <Notice
         icon="cloud-offline-outline"
         title={t('offline.title')}
-        message={isLargeText ? null : t('ai.offline')}
+        message={isLargeText ? null : message}
       />
     )
   );
 };
 
-export default AiOfflineNotice;
+export default ConnectionNotice;
