@@ -29,7 +29,7 @@ const ImportPreview = ({ recordType, csvImport }) => {
   const groups = useMemo(() => groupRows(preview), [preview]);
   // The group that decides what the editor does next.
   const mainGroup = ['problems', 'created'].find((name) => groups[name].length > 0) ?? 'existing';
-  const [selectedGroup, setSelectedGroup] = useState(mainGroup);
+  const [selectedGroup = mainGroup, setSelectedGroup] = useState();
   const hasProblems = mainGroup === 'problems';
   const title = t(`csvImport.preview.${mainGroup}.title`);
   useAnnouncement(title);
