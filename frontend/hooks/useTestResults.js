@@ -1,25 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useAccountId } from './useAccountId';
-import { usePagedQuery } from './usePagedQuery';
-import { usePendingWrites } from './usePendingWrites';
+import { useMemberList } from './useMemberList';
 import { useSubmitWrite } from './useSubmitWrite';
 import { useToast } from './useToast';
 
-const EMPTY_LIST = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
-
-/** `data` is every saved result, newest first. A queued one shows even if the list never loaded. */
-export const useTestResults = () => {
-  const queuedSaves = usePendingWrites(({ operation }) => operation === 'saveTestResult');
-  return usePagedQuery(
-    'listTestResults',
-    {},
-    {
-      isPrivate: true,
-      minPageCount: Infinity,
-      placeholderData: queuedSaves.length > 0 ? EMPTY_LIST : undefined,
-    },
-  );
-};
+export const useTestResults = () => useMemberList('listTestResults');
 
 export const useTestResultActions = (result) => {
   const { t } = useTranslation();

@@ -11,11 +11,13 @@ import Row from '../ui/Row';
 import Touchable from '../ui/Touchable';
 
 const POSTER_HEIGHT_RATIO = 0.42;
+const VERSUS_TOP_RATIO = 0.13;
 const VERSUS_SIZE = 52;
 // The screen width that each letter of a word needs to fit in half of it, as a `headline`.
 const HEADLINE_WIDTH_PER_LETTER = 36;
 
-const Contender = ({ band, isSelected, onSelect }) => {
+/** A band's poster. Its text starts below the VS badge, however long the name is. */
+const Contender = ({ band, isSelected, versusTop, onSelect }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale, isLargeText } = useTheme();
@@ -33,7 +35,8 @@ const Contender = ({ band, isSelected, onSelect }) => {
         <Poster
           image={{ imageUrl: band.imageUrl, recordId: band.id }}
           minHeight={isLargeText ? undefined : Math.round(height * POSTER_HEIGHT_RATIO)}
-          style={styles.contender}
+          fadeHeight={VERSUS_SIZE}
+          style={[styles.contender, { paddingTop: versusTop }]}
           contentStyle={styles.content}
         >
           {isSelected && (
@@ -58,15 +61,31 @@ const Contender = ({ band, isSelected, onSelect }) => {
 
 const BattlePair = ({ battle: { bandA, bandB }, winnerId, onSelect }) => {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const { height } = useWindowDimensions();
+  const versusTop = isLargeText ? SPACING.xl : Math.round(height * VERSUS_TOP_RATIO);
   return (
     <Row isStackable style={styles.pair}>
-      <Contender band={bandA} isSelected={winnerId === bandA.id} onSelect={onSelect} />
-      <View aria-hidden style={styles.versus}>
+      <Contender
+        band={bandA}
+        versusTop={versusTop}
+        isSelected={winnerId === bandA.id}
+        onSelect={onSelect}
+      />
+      <View
+        aria-hidden
+        style={[styles.versus, !isLargeText && { alignSelf: 'flex-start', marginTop: versusTop }]}
+      >
         <AppText variant="section" allowFontScaling={false}>
           VS
         </AppText>
       </View>
-      <Contender band={bandB} isSelected={winnerId === bandB.id} onSelect={onSelect} />
+      <Contender
+        band={bandB}
+        versusTop={versusTop}
+        isSelected={winnerId === bandB.id}
+        onSelect={onSelect}
+      />
     </Row>
   );
 };

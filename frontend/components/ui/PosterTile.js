@@ -28,7 +28,7 @@ const PosterTile = ({ title, artwork, onPress }) => (
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
-  content: { paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingBottom: SPACING.sm },
+  content: { paddingLeft: 10, paddingRight: 2, paddingBottom: SPACING.sm },
 });
 
 export default PosterTile;
