@@ -3,7 +3,7 @@ const logger = require('firebase-functions/logger');
 const { default: pTimeout } = require('p-timeout');
 const { deleteAccountDocuments } = require('../../models/accountDataModel');
 const { replaceUserWithDeletionMarker } = require('../../models/accountDeletionModel');
-const { deleteAuthAccount } = require('../../models/authAccountModel');
+const { deleteAuthAccount, findAuthAccount } = require('../../models/authAccountModel');
 const { deleteRateLimitWindows } = require('../../models/rateLimitModel');
 const { deleteSignInCode } = require('../../models/signInCodeModel');
 const { createKeyedHash } = require('../../utils/keyedHash');
@@ -36,4 +36,12 @@ const startAccountDeletion = async (user, { now, hashKey }) => {
   }
 };
 
-module.exports = { purgeAccount, startAccountDeletion };
+const deleteAccountByEmail = async (email, context) => {
+  const account = await findAuthAccount(email.trim().toLowerCase());
+  if (!account?.emailVerified) {
+    throw new Error(`No account has the verified address ${email}`);
+  }
+  await startAccountDeletion({ id: account.uid, email: account.email }, context);
+};
+
+module.exports = { purgeAccount, startAccountDeletion, deleteAccountByEmail };
