@@ -6,6 +6,7 @@ import Avatar from '../ui/Avatar';
 import Touchable from '../ui/Touchable';
 
 const IMAGE_SIZE = 76;
+const ITEM_WIDTH = 84;
 
 const BandCarousel = ({ bands }) => {
   const navigation = useNavigation();
@@ -22,7 +23,7 @@ const BandCarousel = ({ bands }) => {
           key={band.id}
           label={band.name}
           onPress={() => navigation.push('BandDetail', { id: band.id })}
-          style={[styles.band, { width: IMAGE_SIZE * Math.max(fontScale, 1) }]}
+          style={[styles.band, { width: ITEM_WIDTH * Math.max(fontScale, 1) }]}
         >
           <Avatar imageUrl={band.imageUrl} recordId={band.id} size={IMAGE_SIZE} />
           <AppText variant="label" align="center" maxLineCount={2}>
@@ -36,7 +37,10 @@ const BandCarousel = ({ bands }) => {
 
 const styles = StyleSheet.create({
   carousel: { marginHorizontal: -SCREEN_PADDING },
-  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.xs },
+  content: {
+    paddingHorizontal: SCREEN_PADDING - (ITEM_WIDTH - IMAGE_SIZE) / 2,
+    paddingTop: SPACING.xs,
+  },
   band: { alignItems: 'center', gap: SPACING.xs },
 });
 

@@ -21,7 +21,7 @@ const GuestProfile = () => {
   return (
     <ScrollContent gap="lg">
       <OfflineBanner />
-      <Poster image={{ artwork: 'crowd-violet' }} minHeight={280}>
+      <Poster image={{ artwork: 'crowd-violet' }} minHeight={320}>
         <PosterText
           isHeading
           title={t('profile.guest.title')}

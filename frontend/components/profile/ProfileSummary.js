@@ -1,53 +1,55 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { formatCountry, formatGenres, joinDetails } from '../../utils/catalogueText';
+import { formatCountry, formatGenre, formatGenres, joinDetails } from '../../utils/catalogueText';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
+import Chip from '../ui/Chip';
+import ChipRow from '../ui/ChipRow';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
 import ProfileAvatar from './ProfileAvatar';
 
 export const PROFILE_AVATAR_SIZE = 84;
 
-// Between the avatar and the button, a longer name would break and a longer text would be a strip.
-const MAX_INLINE_NAME_LENGTH = 12;
-const MAX_INLINE_TEXT_LENGTH = 80;
+// What fits between the avatar and the button. The rest moves below them.
 const MIN_INLINE_WIDTH = 360;
+const MAX_INLINE_WORD_LENGTH = 11;
+const MAX_INLINE_TEXT_LENGTH = 60;
 
 const ProfileSummary = ({ profile }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const name = profile.displayName || t('profile.unnamed');
-  const details = joinDetails(
-    profile.city ?? (profile.country && formatCountry(profile.country)),
-    formatGenres(profile.genres),
-  );
-  const isInline =
+  const { avatarUrl, displayName, bio, genres, city, country } = profile;
+  const name = displayName || t('profile.unnamed');
+  const location = city ?? (country && formatCountry(country));
+  const fullDetails = joinDetails(location, formatGenres(genres));
+  const isNameInline =
     width / fontScale >= MIN_INLINE_WIDTH &&
-    name.length <= MAX_INLINE_NAME_LENGTH &&
-    details.length + profile.bio.length <= MAX_INLINE_TEXT_LENGTH;
+    name.split(' ').every((word) => word.length <= MAX_INLINE_WORD_LENGTH);
+  const isCompact = fullDetails.length + bio.length <= MAX_INLINE_TEXT_LENGTH;
+  const details = isCompact ? fullDetails : location;
 
-  const text = (
+  const identity = (
     <Column isFlexible>
       <AppText variant="headline" role="heading">
         {name}
       </AppText>
       {Boolean(details) && (
-        <AppText variant="caption" color="textSecondary" maxLineCount={3}>
+        <AppText variant="caption" color="textSecondary">
           {details}
         </AppText>
       )}
-      {Boolean(profile.bio) && <AppText variant="caption">{profile.bio}</AppText>}
+      {isCompact && bio !== '' && <AppText variant="caption">{bio}</AppText>}
     </Column>
   );
 
   return (
     <Column gap="sm">
       <Row style={styles.row}>
-        <ProfileAvatar avatarUrl={profile.avatarUrl} size={PROFILE_AVATAR_SIZE} />
-        {isInline && text}
+        <ProfileAvatar avatarUrl={avatarUrl} size={PROFILE_AVATAR_SIZE} />
+        {isNameInline && identity}
         <Button
           variant="subtle"
           isCompact
@@ -56,7 +58,15 @@ const ProfileSummary = ({ profile }) => {
           onPress={() => navigation.navigate('EditProfile')}
         />
       </Row>
-      {!isInline && text}
+      {!isNameInline && identity}
+      {!isCompact && bio !== '' && <AppText>{bio}</AppText>}
+      {!isCompact && genres.length > 0 && (
+        <ChipRow isScrollable>
+          {genres.map((genre) => (
+            <Chip key={genre} title={formatGenre(genre)} />
+          ))}
+        </ChipRow>
+      )}
     </Column>
   );
 };

@@ -27,9 +27,10 @@ const PrivacyScreen = () => {
     <Screen>
       <StackHeader title={t('settings.privacy')} />
       <ScrollContent>
-        <Poster image={{ artwork: 'cathedral-cobalt' }} minHeight={220}>
-          <PosterText isHeading title={t('privacy.title')} detail={summary} />
+        <Poster image={{ artwork: 'cathedral-cobalt' }} minHeight={180}>
+          <PosterText isHeading title={t('privacy.title')} />
         </Poster>
+        <AppText variant="title">{summary}</AppText>
         {Object.entries(sections).map(([name, { title, paragraphs }]) => (
           <Column key={name} gap="md">
             <IconHeading icon={SECTION_ICONS[name]}>
