@@ -16,6 +16,7 @@ const {
   selectOption,
 } = require('./support/editorActions');
 const { openConsole } = require('./support/openConsole');
+const { waitUntil } = require('./support/waitUntil');
 
 const QUESTION_TEXTS = {
   'Opción A': 'Cuatro',
@@ -62,6 +63,15 @@ test('the band form refuses a file that is no image and keeps its input', async 
     .waitFor();
   assert.equal(await getTextField(page, 'Nombre').inputValue(), 'Sin Rostro');
   assert.equal(await getButton(page, 'Quitar imagen').count(), 0);
+});
+
+test('a form scrolls to a picker whose error is off screen', async (testContext) => {
+  const { page } = await openConsole(testContext, '/editor/band/form', { fontScale: 2 });
+  await fillTextFields(page, { Nombre: 'Apátrida' });
+
+  await pressButton(page, 'Publicar banda');
+
+  await waitUntil(async () => (await getButton(page, 'País: Elegir').boundingBox()).y > 0);
 });
 
 test('the band list shows a renamed band', async (testContext) => {

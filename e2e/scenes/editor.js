@@ -65,7 +65,7 @@ module.exports = [
   },
   { name: 'event-list', path: '/editor/event' },
   { name: 'event-list-postponed', path: '/editor/event', show: pressControl('Aplazados', 'radio') },
-  ...buildListStateScenes('event-list', '/editor/event', 'listEditorEvents'),
+  ...buildListStateScenes('list', '/editor/quote', 'listQuotes'),
   { name: 'event-form-offline', path: '/editor/event/form', show: goOfflineWhenIdle },
   {
     name: 'event-form-required',

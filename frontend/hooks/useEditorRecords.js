@@ -13,8 +13,8 @@ import { useServices } from './useServices';
 
 const OPERATIONS = {
   event: { list: 'listEditorEvents', save: 'saveEvent', delete: 'deleteEvent' },
-  band: { list: 'listBands', isListPublic: true, save: 'saveBand', delete: 'deleteBand' },
-  video: { list: 'listVideos', isListPublic: true, save: 'saveVideo', delete: 'deleteVideo' },
+  band: { list: 'listBands', save: 'saveBand', delete: 'deleteBand' },
+  video: { list: 'listVideos', save: 'saveVideo', delete: 'deleteVideo' },
   triviaQuestion: {
     list: 'listTriviaQuestions',
     save: 'saveTriviaQuestion',
@@ -28,6 +28,8 @@ const OPERATIONS = {
   },
 };
 
+const PUBLIC_LIST_OPERATIONS = ['listEvents', 'listBands', 'listVideos'];
+
 // Other editors change the same records, so a console screen fetches its data whenever it opens.
 const QUERY_OPTIONS = { isPrivate: true, staleTime: 0 };
 
@@ -36,13 +38,18 @@ export const buildEditorRecordKey = (recordType, id, accountId) =>
 
 export const useEditorDashboard = () => useApiQuery('getEditorDashboard', {}, QUERY_OPTIONS);
 
-/** `filters` is `{ searchText }`, and for events also `{ status }`. */
-export const useEditorList = (recordType, filters) =>
-  usePagedQuery(OPERATIONS[recordType].list, filters, {
+/** `status` filters events. With `upcoming` the list is the Agenda's, which has no search. */
+export const useEditorList = (recordType, { searchText, status }) => {
+  const [operation, input] =
+    status === 'upcoming'
+      ? ['listEvents', {}]
+      : [OPERATIONS[recordType].list, { searchText, status }];
+  return usePagedQuery(operation, input, {
     ...QUERY_OPTIONS,
-    isPrivate: !OPERATIONS[recordType].isListPublic,
+    isPrivate: !PUBLIC_LIST_OPERATIONS.includes(operation),
     placeholderData: keepPreviousData,
   });
+};
 
 /** Shows `listedEvent`, if given, until the current version arrives. */
 export const useEditorEvent = (id, listedEvent) =>

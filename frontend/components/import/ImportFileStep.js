@@ -1,6 +1,5 @@
 import { IMPORT_COLUMNS } from '@estruendo/common/importColumns';
 import { useTranslation } from 'react-i18next';
-import ConnectionNotice from '../editor/ConnectionNotice';
 import { RECORD_ARTWORK } from '../editor/recordArtwork';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
@@ -8,6 +7,7 @@ import Card from '../ui/Card';
 import Chip from '../ui/Chip';
 import ChipRow from '../ui/ChipRow';
 import Column from '../ui/Column';
+import ConnectionNotice from '../ui/ConnectionNotice';
 import Poster from '../ui/Poster';
 import PosterText from '../ui/PosterText';
 import RowText from '../ui/RowText';
@@ -60,7 +60,7 @@ const ImportFileStep = ({ recordType, csvImport }) => {
 
   return (
     <ScrollContent gap="lg" footer={footer}>
-      <ConnectionNotice />
+      <ConnectionNotice message={t('editor.needsConnection')} />
       <Poster image={{ artwork: RECORD_ARTWORK[recordType] }} minHeight={150} fadeHeight={48}>
         <PosterText
           title={t(`csvImport.types.${recordType}.rowRule`)}

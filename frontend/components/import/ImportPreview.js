@@ -4,10 +4,10 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SCREEN_PADDING, SPACING, useTheme } from '../../theme';
 import AudienceNote from '../editor/AudienceNote';
-import ConnectionNotice from '../editor/ConnectionNotice';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
+import ConnectionNotice from '../ui/ConnectionNotice';
 import Notice from '../ui/Notice';
 import ImportGroupTabs from './ImportGroupTabs';
 import ImportPreviewRow from './ImportPreviewRow';
@@ -58,7 +58,7 @@ const ImportPreview = ({ recordType, csvImport }) => {
 
   const header = (
     <Column gap="md" style={styles.header}>
-      <ConnectionNotice />
+      <ConnectionNotice message={t('editor.needsConnection')} />
       <Column>
         <AppText variant="label" color="textSecondary" maxLineCount={1}>
           {fileName}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { isRetriableError } from '../../utils/editor/importProblems';
 import { getErrorMessage } from '../../utils/errorMessages';
 import AppText from '../ui/AppText';
 import ScrollContent from '../ui/ScrollContent';
@@ -7,12 +8,10 @@ import Skeleton, { SkeletonBlock, SkeletonRows } from '../ui/Skeleton';
 import StateView from '../ui/StateView';
 import ImportPreview from './ImportPreview';
 
-const RETRIABLE_ERROR_CODES = ['offline', 'internal'];
-
 const PreviewError = ({ csvImport: { previewError, retryPreview, pickFile } }) => {
   const { t } = useTranslation();
   const message = getErrorMessage(previewError);
-  const isRetriable = RETRIABLE_ERROR_CODES.includes(previewError.code);
+  const isRetriable = isRetriableError(previewError);
   useAnnouncement(message);
   return (
     <StateView

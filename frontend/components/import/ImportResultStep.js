@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { isFinalRefusal } from '../../services/ApiError';
+import { isRetriableError } from '../../utils/editor/importProblems';
 import { getErrorMessage } from '../../utils/errorMessages';
-import ConnectionNotice from '../editor/ConnectionNotice';
 import { RECORD_ARTWORK } from '../editor/recordArtwork';
 import Button from '../ui/Button';
+import ConnectionNotice from '../ui/ConnectionNotice';
 import ScrollContent from '../ui/ScrollContent';
 import StateView from '../ui/StateView';
 
@@ -25,9 +25,9 @@ const ImportResultStep = ({ recordType, csvImport }) => {
       return {
         artwork: 'amplifier-crimson',
         title: t('csvImport.result.interruptedTitle'),
-        message: isFinalRefusal(importError)
-          ? getErrorMessage(importError)
-          : t('csvImport.result.interruptedMessage'),
+        message: isRetriableError(importError)
+          ? t('csvImport.result.interruptedMessage')
+          : getErrorMessage(importError),
         action: { title: t('csvImport.result.runAgain'), onPress: confirmImport },
       };
     }
@@ -62,7 +62,7 @@ const ImportResultStep = ({ recordType, csvImport }) => {
         )
       }
     >
-      <ConnectionNotice />
+      <ConnectionNotice message={t('editor.needsConnection')} />
       <StateView artwork={RECORD_ARTWORK[recordType]} {...stateProps} />
     </ScrollContent>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import ConnectionNotice from '../../components/editor/ConnectionNotice';
 import EventActions from '../../components/editor/EventActions';
 import Button from '../../components/ui/Button';
+import ConnectionNotice from '../../components/ui/ConnectionNotice';
 import DetailStateScreen from '../../components/ui/DetailStateScreen';
 import HeroScreen from '../../components/ui/HeroScreen';
 import IconButton from '../../components/ui/IconButton';
@@ -49,7 +49,7 @@ const EditorEventScreen = ({ navigation, route }) => {
         />
       }
     >
-      <ConnectionNotice />
+      <ConnectionNotice message={t('editor.needsConnection')} />
       <EventActions event={event} />
     </HeroScreen>
   );

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import ConflictSheet from '../../components/editor/ConflictSheet';
-import ConnectionNotice from '../../components/editor/ConnectionNotice';
 import BandFields from '../../components/editor/forms/BandFields';
 import EventFields, { RescheduleFields } from '../../components/editor/forms/EventFields';
 import QuoteFields from '../../components/editor/forms/QuoteFields';
@@ -8,6 +7,7 @@ import ReleaseAlertFields from '../../components/editor/forms/ReleaseAlertFields
 import TriviaQuestionFields from '../../components/editor/forms/TriviaQuestionFields';
 import VideoFields from '../../components/editor/forms/VideoFields';
 import FormScreen from '../../components/form/FormScreen';
+import ConnectionNotice from '../../components/ui/ConnectionNotice';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useToast } from '../../hooks/useToast';
 
@@ -40,7 +40,7 @@ const EditorFormScreen = ({ route }) => {
         title={getText(record ? 'edit' : 'new')}
         submitTitle={record ? t('editor.saveChanges') : getText('create')}
       >
-        <ConnectionNotice />
+        <ConnectionNotice message={t('editor.needsConnection')} />
         <Fields form={form} record={record} intent={intent} />
       </FormScreen>
       {conflictProps.conflict && <ConflictSheet {...conflictProps} />}

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ActionRow from '../../components/editor/ActionRow';
 import AttentionList from '../../components/editor/AttentionList';
-import ConnectionNotice from '../../components/editor/ConnectionNotice';
 import RecordTypeGrid from '../../components/editor/RecordTypeGrid';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
+import ConnectionNotice from '../../components/ui/ConnectionNotice';
 import Poster from '../../components/ui/Poster';
 import PosterText from '../../components/ui/PosterText';
 import Screen from '../../components/ui/Screen';
@@ -23,7 +23,7 @@ const EditorHomeScreen = ({ navigation }) => {
     <Screen hasGradient>
       <StackHeader title={t('editor.home.title')} />
       <ScrollContent onRefresh={query.refetch}>
-        <ConnectionNotice />
+        <ConnectionNotice message={t('editor.needsConnection')} />
         <Poster image={{ artwork: 'crowd-violet' }} minHeight={216}>
           <PosterText title={t('editor.home.headline')} />
           <Button

@@ -15,7 +15,7 @@ import StateView from '../../components/ui/StateView';
 import { useEditorList } from '../../hooks/useEditorRecords';
 import { useSearchField } from '../../hooks/useSearch';
 
-const STATUS_FILTERS = [undefined, 'postponed', 'cancelled'];
+const STATUS_FILTERS = ['upcoming', 'postponed', 'cancelled', undefined];
 
 const StatusChips = ({ value, onChange }) => {
   const { t } = useTranslation();
@@ -37,20 +37,23 @@ const StatusChips = ({ value, onChange }) => {
 const EditorListScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { recordType } = route.params;
-  const [status, setStatus] = useState(route.params.status);
+  const defaultStatus = recordType === 'event' ? 'upcoming' : undefined;
+  const [selectedStatus, setSelectedStatus] = useState(route.params.status ?? defaultStatus);
   const [recordToDelete, setRecordToDelete] = useState(null);
   const { fieldProps, searchText, clearSearch } = useSearchField();
+  // A search from the default list covers past events too.
+  const status = searchText && selectedStatus === 'upcoming' ? undefined : selectedStatus;
   const query = useEditorList(recordType, { searchText, status });
   const getText = (key) => t(`editor.types.${recordType}.${key}`);
   const openNewForm = () => navigation.navigate('EditorForm', { recordType });
 
   const clearFilters = () => {
-    setStatus(undefined);
+    setSelectedStatus(defaultStatus);
     clearSearch();
   };
 
   const emptyProps =
-    searchText || status
+    searchText || (status && status !== 'upcoming')
       ? {
           title: t('states.noMatchTitle'),
           message: t('editor.list.noMatchMessage'),
@@ -72,7 +75,7 @@ const EditorListScreen = ({ navigation, route }) => {
         header={
           <>
             <SearchField label={getText('search')} {...fieldProps} />
-            {recordType === 'event' && <StatusChips value={status} onChange={setStatus} />}
+            {recordType === 'event' && <StatusChips value={status} onChange={setSelectedStatus} />}
           </>
         }
         renderItem={({ item }) => (

@@ -17,3 +17,6 @@ export const formatProblem = ({ code, params }) =>
       delimiter: params.delimiter === '\t' ? i18n.t('csvImport.tab') : params.delimiter,
     },
   });
+
+/** Returns whether sending the same file again can succeed. */
+export const isRetriableError = ({ code }) => ['offline', 'internal'].includes(code);

@@ -1,3 +1,4 @@
+import { OPTION_LETTERS } from '@estruendo/common/trivia';
 import i18n from '../../locales';
 import { formatGenres, formatLocation, joinDetails } from '../catalogueText';
 import { formatAtOffset, formatDate, formatInstant } from '../dates';
@@ -6,10 +7,8 @@ import { getEditorStatus } from './eventActions';
 
 const STATUS_COLORS = { postponed: 'warning', cancelled: 'danger' };
 
-export const formatOptionLetter = (index) => 'ABCD'[index];
-
 export const formatOptionName = (index) =>
-  i18n.t('editor.labels.option', { letter: formatOptionLetter(index) });
+  i18n.t('editor.labels.option', { letter: OPTION_LETTERS[index] });
 
 /** A zone without a translated name shows the city that ends its IANA name. */
 export const formatTimeZone = (timeZone) =>

@@ -2,16 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useBandCreation } from '../../../hooks/useBandCreation';
-import { SPACING } from '../../../theme';
 import { toBandValue } from '../../../utils/editor/eventForm';
+import BandChips from '../../bands/BandChips';
 import BandPickerSheet from '../../bands/BandPickerSheet';
-import Chip from '../../ui/Chip';
-import ChipRow from '../../ui/ChipRow';
+import FormField from '../../form/FormField';
 import Field, { FieldFrame } from '../../ui/Field';
 
-/** Picks or creates bands. `value` is an array of `{ id, name }`, with one at most if `isSingle`. */
-const BandsField = ({ label, error, hint, isSingle = false, value, onChange }) => {
-  const { t } = useTranslation();
+const BandsInput = ({ label, error, isSingle, value, onChange }) => {
   const [isOpen, setIsOpen] = useState(false);
   const selectedIds = value.map((band) => band.id);
   const addBand = (band) => onChange([...value, toBandValue(band)]);
@@ -24,23 +21,14 @@ const BandsField = ({ label, error, hint, isSingle = false, value, onChange }) =
   };
 
   return (
-    <Field label={label} error={error} hint={hint}>
+    <Field label={label} error={error}>
       <FieldFrame hasError={Boolean(error)} style={styles.frame}>
-        <ChipRow>
-          {value.map((band) => (
-            <Chip
-              key={band.id}
-              isSelected
-              icon="close"
-              title={band.name}
-              label={t('editor.labels.removeBand', { name: band.name })}
-              onPress={() => removeBand(band)}
-            />
-          ))}
-          {!(isSingle && value.length > 0) && (
-            <Chip icon="add" title={t('editor.labels.addBand')} onPress={() => setIsOpen(true)} />
-          )}
-        </ChipRow>
+        <BandChips
+          bands={value}
+          canAdd={!isSingle || value.length === 0}
+          onAdd={() => setIsOpen(true)}
+          onRemove={removeBand}
+        />
       </FieldFrame>
       {isOpen && (
         <BandPickerSheet
@@ -55,8 +43,22 @@ const BandsField = ({ label, error, hint, isSingle = false, value, onChange }) =
   );
 };
 
+/** Picks or creates bands. The value is an array of `{ id, name }`, with one at most if `isSingle`. */
+const BandsField = ({ control, name, isSingle = false }) => {
+  const { t } = useTranslation();
+  return (
+    <FormField
+      control={control}
+      name={name}
+      component={BandsInput}
+      isSingle={isSingle}
+      label={t(`editor.fields.${name}`)}
+    />
+  );
+};
+
 const styles = StyleSheet.create({
-  frame: { paddingHorizontal: 6, paddingVertical: SPACING.xs / 2 },
+  frame: { paddingHorizontal: 6, paddingVertical: 2 },
 });
 
 export default BandsField;

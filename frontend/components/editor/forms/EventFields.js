@@ -41,18 +41,6 @@ const KindChips = ({ value, onChange }) => {
   );
 };
 
-const LineupField = ({ control }) => {
-  const { t } = useTranslation();
-  return (
-    <FormField
-      control={control}
-      name="bands"
-      component={BandsField}
-      label={t('editor.fields.bands')}
-    />
-  );
-};
-
 const VenueField = ({ control }) => (
   <RecordTextField
     control={control}
@@ -81,7 +69,7 @@ export const RescheduleFields = ({ form, record }) => {
       </Poster>
       <EventTimeFields form={form} />
       <VenueField control={form.control} />
-      <LineupField control={form.control} />
+      <BandsField control={form.control} name="bands" />
       <TicketUrlField control={form.control} />
       <AudienceNote text={t('editor.audience.followers')} />
     </>
@@ -105,7 +93,7 @@ const EventFields = ({ form, record, intent }) => {
       )}
       <FormField control={control} name="kind" component={KindChips} />
       <RecordTextField control={control} name="name" characterLimit={MAX_EVENT_NAME_LENGTH} />
-      <LineupField control={control} />
+      <BandsField control={control} name="bands" />
       <VenueField control={control} />
       <LocationFields control={control} onCountryChange={suggestTimeZone} />
       <EventTimeFields form={form} />

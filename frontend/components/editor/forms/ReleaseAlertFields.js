@@ -18,7 +18,7 @@ const ReleasePreview = ({ control }) => {
   return (
     <Poster image={{ artwork: RECORD_ARTWORK.releaseAlert }} minHeight={240}>
       <PosterText
-        overline={t('editor.preview.title')}
+        overline={t('editor.preview.release')}
         title={title.trim() || t('editor.preview.noTitle')}
         detail={joinDetails(band?.name, date && formatDate(date, 'date'))}
       />
@@ -30,13 +30,7 @@ const ReleaseAlertFields = ({ form: { control }, record }) => {
   const { t } = useTranslation();
   return (
     <>
-      <FormField
-        control={control}
-        name="band"
-        component={BandsField}
-        isSingle
-        label={t('editor.fields.band')}
-      />
+      <BandsField control={control} name="band" isSingle />
       <RecordTextField
         control={control}
         name="title"

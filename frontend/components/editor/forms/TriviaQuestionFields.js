@@ -3,9 +3,9 @@ import {
   MAX_OPTION_LENGTH,
   MAX_QUESTION_LENGTH,
 } from '@estruendo/common/schemas/triviaQuestion';
-import { TRIVIA_DIFFICULTIES, TRIVIA_OPTION_COUNT } from '@estruendo/common/trivia';
+import { OPTION_LETTERS, TRIVIA_DIFFICULTIES, TRIVIA_OPTION_COUNT } from '@estruendo/common/trivia';
 import { useTranslation } from 'react-i18next';
-import { formatOptionLetter, formatOptionName } from '../../../utils/editor/recordText';
+import { formatOptionName } from '../../../utils/editor/recordText';
 import FormField from '../../form/FormField';
 import FormTextField from '../../form/FormTextField';
 import ChipsField from '../../ui/ChipsField';
@@ -39,7 +39,7 @@ const TriviaQuestionFields = ({ form: { control } }) => {
         name="correctIndex"
         component={ChipsField}
         label={t('editor.fields.correctIndex')}
-        options={OPTION_INDEXES.map((value) => ({ value, title: formatOptionLetter(value) }))}
+        options={OPTION_INDEXES.map((value) => ({ value, title: OPTION_LETTERS[value] }))}
       />
       <FormField
         control={control}

@@ -40,13 +40,7 @@ const VideoFields = ({ form: { control } }) => {
       <RecordTextField control={control} name="title" characterLimit={MAX_VIDEO_TITLE_LENGTH} />
       <VideoPreview control={control} />
       <Section title={t('editor.labels.optionalSection')} />
-      <FormField
-        control={control}
-        name="band"
-        component={BandsField}
-        isSingle
-        label={t('editor.fields.band')}
-      />
+      <BandsField control={control} name="band" isSingle />
       <RecordTextField
         control={control}
         name="channel"
