@@ -6,6 +6,12 @@ import ConfirmSheet from '../ui/ConfirmSheet';
 const DeleteSetlistButton = ({ title, onDelete }) => {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  const confirmDeletion = () => {
+    setIsConfirming(false);
+    onDelete();
+  };
+
   return (
     <>
       <Button
@@ -19,7 +25,7 @@ const DeleteSetlistButton = ({ title, onDelete }) => {
           title={t('setlists.deleteTitle')}
           message={t('setlists.deleteMessage', { title })}
           confirmTitle={t('actions.delete')}
-          onConfirm={onDelete}
+          onConfirm={confirmDeletion}
           onClose={() => setIsConfirming(false)}
         />
       )}
