@@ -3,6 +3,7 @@ const { parseArgs } = require('node:util');
 const chunk = require('lodash/chunk');
 const groupBy = require('lodash/groupBy');
 const kebabCase = require('lodash/kebabCase');
+const partition = require('lodash/partition');
 const { default: pMap } = require('p-map');
 const { addCleanup, runCommand } = require('../../dev/stack/command');
 const { getOutputPath } = require('../../dev/stack/paths');
@@ -40,7 +41,7 @@ runCommand(async () => {
   await ensureStack();
   // These modules and the scenes read the stack's ports as they load.
   const { captureScene } = require('../screenshots/captureScene');
-  const { resetData } = require('../support/backend');
+  const { clearData, resetData } = require('../support/backend');
   const scenes = selectScenes(options);
 
   scenes.forEach(({ area }) => fs.rmSync(getAreaPath(area), { recursive: true, force: true }));
@@ -62,9 +63,13 @@ runCommand(async () => {
     }
     return sceneScreenshots;
   };
-  const screenshots = (
-    await pMap(scenes, takeScreenshots, { concurrency: PARALLEL_PAGE_COUNT })
-  ).flat();
+  const captureScenes = async (sceneGroup) =>
+    (await pMap(sceneGroup, takeScreenshots, { concurrency: PARALLEL_PAGE_COUNT })).flat();
+
+  const [emptyDatabaseScenes, sampleDataScenes] = partition(scenes, 'isDatabaseEmpty');
+  const screenshots = await captureScenes(sampleDataScenes);
+  await clearData();
+  screenshots.push(...(await captureScenes(emptyDatabaseScenes)));
   await writeContactSheets(screenshots);
 
   const failedCount = screenshots.filter(({ errors }) => errors.length > 0).length;

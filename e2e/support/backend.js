@@ -38,15 +38,19 @@ const readSignInCode = (email, previousCode) =>
     return code !== previousCode && code;
   });
 
-/** Replaces every account and document with the sample data. */
-const resetData = async () => {
+const clearData = async () => {
   const projectPath = `emulator/v1/projects/${PROJECT_ID}`;
   await sendRequest('DELETE', `${AUTH_URL}/${projectPath}/accounts`);
   await sendRequest('DELETE', `${FIRESTORE_URL}/${projectPath}/databases/(default)/documents`);
+};
+
+/** Replaces every account and document with the sample data. */
+const resetData = async () => {
+  await clearData();
   await Promise.all([
     loadSampleData(new Date()),
     sendRequest('POST', `${DEV_SERVER_URL}/jobs/refreshNews`),
   ]);
 };
 
-module.exports = { guest, createMember, createEditor, readSignInCode, resetData };
+module.exports = { guest, createMember, createEditor, readSignInCode, clearData, resetData };

@@ -25,11 +25,8 @@ const closeApps = async (testContext) => {
   assert.deepEqual(pageErrors, []);
 };
 
-/**
- * Starts the app at `path`, signed in as the optional `account`, after the optional
- * `prepare(app)`. The app closes with the test, and an uncaught error in the page fails the test.
- */
-const openApp = async (testContext, { path, account, prepare, ...deviceOptions } = {}) => {
+/** Opens an empty page that closes with the test. An uncaught error in it fails the test. */
+const createTestApp = async (testContext, deviceOptions) => {
   browserPromise ??= launchBrowser();
   const app = await createAppDriver(await browserPromise, deviceOptions);
   if (!appsByTest.has(testContext)) {
@@ -37,7 +34,12 @@ const openApp = async (testContext, { path, account, prepare, ...deviceOptions }
     testContext.after(() => closeApps(testContext));
   }
   appsByTest.get(testContext).push(app);
+  return app;
+};
 
+/** Starts the app at `path`, signed in as the optional `account`, after the optional `prepare(app)`. */
+const openApp = async (testContext, { path, account, prepare, ...deviceOptions } = {}) => {
+  const app = await createTestApp(testContext, deviceOptions);
   if (account) {
     await app.signIn(account);
   }
@@ -46,4 +48,4 @@ const openApp = async (testContext, { path, account, prepare, ...deviceOptions }
   return app;
 };
 
-module.exports = { openApp };
+module.exports = { createTestApp, openApp };

@@ -1,6 +1,7 @@
 import { createAuthAdapter } from '@estruendo/frontend/adapters/auth';
 import { createHttpClient } from '@estruendo/frontend/adapters/httpClient';
 import { imagePicker } from '@estruendo/frontend/adapters/imagePicker';
+import { FULL_SCREENS, TABS } from '@estruendo/frontend/navigation/screens';
 import { registerApp } from '@estruendo/frontend/registerApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
@@ -49,4 +50,7 @@ export const startBrowserApp = () => {
   };
   // For the browser's console and the browser tests.
   globalThis.estruendoServices = registerApp({ config, adapters });
+  globalThis.estruendoScreenNames = [...TABS.flatMap((tab) => tab.screens), ...FULL_SCREENS].map(
+    (screen) => screen.name,
+  );
 };

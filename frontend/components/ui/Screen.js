@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationRouteContext } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
@@ -15,10 +16,12 @@ const Screen = ({ hasGradient = false, children }) => {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const route = use(NavigationRouteContext);
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = isAboveTabBar ? 0 : insets.bottom;
   return (
     <View
+      testID={route?.name}
       style={[
         styles.screen,
         { paddingBottom, paddingLeft: insets.left, paddingRight: insets.right },
