@@ -1,8 +1,12 @@
+const { setTimeout: sleep } = require('node:timers/promises');
 const { getAuth } = require('firebase-admin/auth');
 const { interceptNetwork } = require('./network');
 const pageScripts = require('./pageScripts');
 const { APP_URL, PORTS } = require('./stackAddresses');
 const { waitUntil } = require('./waitUntil');
+
+// A screen sends its requests shortly after it renders, so one idle moment proves nothing.
+const IDLE_PERIOD_MS = 300;
 
 const collectErrors = (page, network) => {
   const pageErrors = [];
@@ -73,10 +77,15 @@ const createAppDriver = async (
     );
   };
 
-  const waitForIdle = async () => {
-    await waitUntil(network.isIdle);
-    await page.waitForFunction(pageScripts.areAssetsLoaded);
-  };
+  const waitForIdle = () =>
+    waitUntil(async () => {
+      await waitUntil(network.isIdle);
+      const requestCount = network.getRequestCount();
+      await page.waitForFunction(pageScripts.areAssetsLoaded);
+      await sleep(IDLE_PERIOD_MS);
+      const areAssetsLoaded = await page.evaluate(pageScripts.areAssetsLoaded);
+      return areAssetsLoaded && network.getRequestCount() === requestCount;
+    });
 
   return {
     page,

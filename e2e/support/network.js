@@ -15,6 +15,7 @@ const interceptNetwork = async (context) => {
   const abortedUrls = new Set();
   const pendingRequests = new Set();
   const apiRequests = [];
+  let requestCount = 0;
   let isOnline = true;
 
   await context.route('**', (route, request) => {
@@ -25,7 +26,12 @@ const interceptNetwork = async (context) => {
       abortedUrls.add(url);
       return route.abort('internetdisconnected');
     }
+    // Chromium reports no end for the requests of a page that it has left.
+    if (request.isNavigationRequest()) {
+      pendingRequests.clear();
+    }
     pendingRequests.add(request);
+    requestCount += 1;
     if (operation && operation !== 'getImage') {
       apiRequests.push({ operation, input: getInput(request) });
     }
@@ -69,6 +75,7 @@ const interceptNetwork = async (context) => {
     setOnline: (value) => {
       isOnline = value;
     },
+    getRequestCount: () => requestCount,
     isIdle: () => pendingRequests.size === 0,
     isExpectedFailure: (url) => abortedUrls.has(url) || failingOperations.has(getOperation(url)),
     controls: {
