@@ -12,6 +12,7 @@ const { CommandError, runCommand } = require('../stack/command');
 const { runExpo } = require('../stack/expo');
 const { getRootPath } = require('../stack/paths');
 const { assertPortsAreFree } = require('../stack/ports');
+const { restoreSessions } = require('../stack/sessions');
 
 const findNetworkHost = () => {
   const host =
@@ -67,7 +68,7 @@ const startDev = async () => {
     onMessage: printSignInCode,
   });
   initializeApp();
-  await Promise.all([loadSampleData(new Date()), scheduleJobs()]);
+  await Promise.all([restoreSessions(), loadSampleData(new Date()), scheduleJobs()]);
   printSummary(publicHost);
   if (isForPhone) {
     printQrCode(publicHost);
