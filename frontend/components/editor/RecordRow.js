@@ -19,11 +19,12 @@ const RecordRow = ({ recordType, record, onDelete }) => {
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const { image, overline, badge, title, uniqueName, detail } = summarizeRecord(recordType, record);
+  const iconSize = isLargeText ? 32 : 21;
   const openForm = () => navigation.navigate('EditorForm', { recordType, record });
   const openEvent = () => navigation.navigate('EditorEvent', { id: record.id, event: record });
 
   return (
-    <Row isStackable gap="xs" style={styles.card}>
+    <Row isStackable gap="xs" style={isLargeText ? styles.dividedRow : styles.card}>
       <Column isFlexible>
         <Touchable
           label={[title, overline, badge?.title, detail].filter(Boolean).join(', ')}
@@ -51,6 +52,7 @@ const RecordRow = ({ recordType, record, onDelete }) => {
         <IconButton
           variant="plain"
           icon="create-outline"
+          iconSize={iconSize}
           color="accent"
           label={t('editor.list.edit', { name: uniqueName })}
           onPress={openForm}
@@ -58,7 +60,7 @@ const RecordRow = ({ recordType, record, onDelete }) => {
         <IconButton
           variant="plain"
           icon="trash-outline"
-          iconSize={20}
+          iconSize={iconSize}
           label={t('editor.list.delete', { name: uniqueName })}
           onPress={() => onDelete(record)}
         />
@@ -70,15 +72,17 @@ const RecordRow = ({ recordType, record, onDelete }) => {
 const useStyles = createUseStyles((colors) => ({
   card: {
     marginTop: SPACING.sm,
+    paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
+  // Large text needs the width that the card's padding takes.
+  dividedRow: { paddingBottom: SPACING.sm, borderBottomWidth: 1, borderColor: colors.outline },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingLeft: SPACING.md,
     paddingVertical: SPACING.md,
   },
   image: { width: 72, height: 72, borderRadius: RADII.image },

@@ -60,6 +60,20 @@ test('too few active questions lead to the question form', async () => {
   expect(screen.getByText('Nueva pregunta')).toBeVisible();
 });
 
+test('the event list starts with the upcoming events, and a search covers them all', async () => {
+  const pastEvent = buildTestEvent({ id: 'past', name: 'Despedida', status: 'past' });
+  await renderConsole('editor/event', {
+    listEvents: buildPage([event]),
+    listEditorEvents: buildPage([pastEvent]),
+  });
+  expect(screen.getByRole('radio', { name: 'Próximos' })).toBeChecked();
+
+  await typeText('Buscar evento, banda o ciudad', 'desp');
+
+  expect(screen.getByRole('radio', { name: 'Todos' })).toBeChecked();
+  expect(screen.getByText('Despedida')).toBeVisible();
+});
+
 test('a dismissed AI report leaves the list', async () => {
   const report = {
     id: 'r1',
