@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useExternalActions } from '../../hooks/useExternalActions';
 import { useSupportEmail } from '../../hooks/useSupportEmail';
+import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Notice from '../ui/Notice';
 
@@ -19,13 +20,18 @@ const SupportContact = () => {
     );
   }
   return (
-    <Button
-      variant="outline"
-      icon="mail-outline"
-      title={supportEmail ?? t('states.loading')}
-      isLoading={!supportEmail}
-      onPress={() => openExternalApp(`mailto:${supportEmail}`)}
-    />
+    <>
+      <AppText variant="title" selectable>
+        {supportEmail}
+      </AppText>
+      <Button
+        variant="outline"
+        icon="mail-outline"
+        title={t('privacy.sendMail')}
+        isLoading={!supportEmail}
+        onPress={() => openExternalApp(`mailto:${supportEmail}`)}
+      />
+    </>
   );
 };
 

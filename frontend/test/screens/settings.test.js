@@ -148,7 +148,7 @@ test('Privacy opens a mail to the contact address', async () => {
   const { adapters } = await renderSettings({ getSupportContact }, null);
 
   await pressControl('Privacidad');
-  await pressControl('soporte@example.com');
+  await pressControl('Enviar un correo');
 
   expect(adapters.browser.openExternalApp).toHaveBeenCalledWith('mailto:soporte@example.com');
 });
