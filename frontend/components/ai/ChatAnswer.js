@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RADII, SPACING, createUseStyles, useTheme } from '../../theme';
+import { RADII, SPACING, createUseStyles } from '../../theme';
 import { formatGenres, joinDetails } from '../../utils/catalogueText';
 import { formatShortEventDate } from '../../utils/eventText';
 import { getEventBadgeName } from '../events/EventBadge';
@@ -20,8 +20,6 @@ const ChatAnswer = ({ question, answer }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  // At large text, the chevron would leave too little width for a whole word.
-  const trailing = useTheme().isLargeText ? null : undefined;
 
   const formatEventDetail = (event) => {
     const badgeName = getEventBadgeName(event);
@@ -39,7 +37,6 @@ const ChatAnswer = ({ question, answer }) => {
             leading={<Avatar imageUrl={band.imageUrl} recordId={band.id} size={IMAGE_SIZE} />}
             title={band.name}
             detail={joinDetails(formatGenres(band.genres.slice(0, 1)), band.city)}
-            trailing={trailing}
             onPress={() => navigation.push('BandDetail', { id: band.id })}
             style={styles.card}
           />
@@ -50,7 +47,6 @@ const ChatAnswer = ({ question, answer }) => {
             leading={<Artwork imageUrl={event.imageUrl} recordId={event.id} style={styles.image} />}
             title={event.name}
             detail={formatEventDetail(event)}
-            trailing={trailing}
             onPress={() => navigation.push('EventDetail', { id: event.id })}
             style={styles.card}
           />
