@@ -46,6 +46,7 @@ const SCENES_BY_SCREEN = {
   EditorForm: 'editor/event-form,editor/question-form',
   EditorEvent: 'editor/event-actions',
   AiReports: 'editor/reports',
+  ImportTypes: 'import/types',
   Import: 'import/preview',
 };
 

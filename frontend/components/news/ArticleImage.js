@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { RADII, createUseStyles } from '../../theme';
 
 const DEFAULT_ASPECT_RATIO = 16 / 9;
@@ -14,26 +15,23 @@ const ArticleImage = ({ src, alt, width, height }) => {
   }
   const size = loadedSize ?? { width: Number(width), height: Number(height) };
   return (
-    <Image
-      source={src}
-      alt={alt}
-      accessible={Boolean(alt)}
-      onLoad={({ source }) => setLoadedSize(source)}
-      onError={() => setHasFailed(true)}
-      style={[
-        styles.image,
-        {
-          aspectRatio: size.width / size.height || DEFAULT_ASPECT_RATIO,
-          maxWidth: size.width || undefined,
-        },
-      ]}
-    />
+    // Yoga applies aspectRatio before maxWidth, so each needs its own view.
+    <View style={[styles.frame, { maxWidth: size.width || undefined }]}>
+      <Image
+        source={src}
+        alt={alt}
+        accessible={Boolean(alt)}
+        onLoad={({ source }) => setLoadedSize(source)}
+        onError={() => setHasFailed(true)}
+        style={[styles.image, { aspectRatio: size.width / size.height || DEFAULT_ASPECT_RATIO }]}
+      />
+    </View>
   );
 };
 
 const useStyles = createUseStyles((colors) => ({
+  frame: { alignSelf: 'center', width: '100%' },
   image: {
-    alignSelf: 'center',
     width: '100%',
     borderRadius: RADII.image,
     backgroundColor: colors.surfaceRaised,

@@ -12,7 +12,7 @@ const WARNING_SECOND_COUNT = 5;
 const TriviaTimer = ({ deadlineMs, onExpire }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const secondCount = useCountdown(deadlineMs, onExpire);
+  const secondCount = useCountdown(deadlineMs);
   const label = t('trivia.remainingTime', { count: secondCount });
   const color = secondCount <= WARNING_SECOND_COUNT ? 'danger' : 'textPrimary';
   useAnnouncement(secondCount === WARNING_SECOND_COUNT && label);

@@ -22,11 +22,9 @@ const ListFooter = ({ query }) => {
     return <Button variant="text" title={t('actions.loadMore')} onPress={query.loadNextPage} />;
   }
   return (
-    <ActivityIndicator
-      aria-label={t('states.loadingMore')}
-      color={colors.accent}
-      style={styles.spinner}
-    />
+    <View accessible role="progressbar" aria-label={t('states.loadingMore')} style={styles.spinner}>
+      <ActivityIndicator aria-hidden color={colors.accent} />
+    </View>
   );
 };
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../theme';
+import { SPACING, useTheme } from '../../theme';
 import AppText from './AppText';
 import Field, { FieldFrame } from './Field';
 import Icon from './Icon';
@@ -9,6 +9,7 @@ import Touchable from './Touchable';
 /** A field that shows `valueText` and opens a picker. */
 const PickerField = ({ label, valueText, icon = 'chevron-down', error, hint, onPress }) => {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const text = valueText || t('actions.choose');
   return (
     <Field label={label} error={error} hint={hint}>
@@ -17,7 +18,7 @@ const PickerField = ({ label, valueText, icon = 'chevron-down', error, hint, onP
           <AppText color={valueText ? 'textPrimary' : 'textSecondary'} style={styles.value}>
             {text}
           </AppText>
-          <Icon name={icon} size={18} />
+          {!isLargeText && <Icon name={icon} size={18} />}
         </FieldFrame>
       </Touchable>
     </Field>

@@ -18,6 +18,7 @@ const PosterTile = ({ title, artwork, onPress }) => (
         variant="section"
         color="onArtwork"
         adjustsFontSizeToFit
+        style={styles.title}
         numberOfLines={title.split(' ').length}
       >
         {title}
@@ -27,6 +28,8 @@ const PosterTile = ({ title, artwork, onPress }) => (
 );
 
 const styles = StyleSheet.create({
+  // With a fixed line height, iOS can shrink a text that fits to 4 points.
+  title: { lineHeight: undefined },
   tile: { flexGrow: 1 },
   content: { paddingLeft: 10, paddingRight: 2, paddingBottom: SPACING.sm },
 });

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Animated, Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { MIN_HEIGHTS, RADII, SCREEN_PADDING, SPACING, createUseStyles } from '../../theme';
@@ -19,14 +20,20 @@ const Sheet = ({ title, action, isTall = false, footer, onClose, children }) => 
   const progress = useAnimatedNumber(1, { initialValue: 0 });
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
 
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useEffect(() => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, []);
+
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <Animated.View style={[styles.backdrop, { opacity: progress }]}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={styles.frame}
-          onAccessibilityEscape={onClose}
-        >
+      <Animated.View
+        style={[styles.backdrop, { opacity: progress }]}
+        onAccessibilityEscape={onClose}
+      >
+        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
           <Touchable
             label={t('actions.closeSheet')}
             onPress={onClose}

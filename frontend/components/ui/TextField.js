@@ -16,6 +16,8 @@ const TextField = ({ label, error, hint, onBlur, ...inputProps }) => {
           label={label}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
+          // iOS keeps a multiline input above the keyboard only if the input itself cannot scroll.
+          scrollEnabled={!inputProps.multiline}
           style={inputProps.multiline && styles.multiline}
           {...inputProps}
         />

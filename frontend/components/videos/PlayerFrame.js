@@ -30,12 +30,9 @@ const PlayerFrame = ({ videoId, onError }) => {
         <VideoPlayer videoId={videoId} onReady={() => setIsReady(true)} onError={onError} />
       )}
       {!isReady && (
-        <ActivityIndicator
-          aria-label={t('states.loading')}
-          size="large"
-          color={colors.onArtwork}
-          style={styles.spinner}
-        />
+        <View accessible role="progressbar" aria-label={t('states.loading')} style={styles.spinner}>
+          <ActivityIndicator aria-hidden size="large" color={colors.onArtwork} />
+        </View>
       )}
     </View>
   );
@@ -43,7 +40,7 @@ const PlayerFrame = ({ videoId, onError }) => {
 
 const useStyles = createUseStyles((colors) => ({
   frame: { backgroundColor: colors.scrimDense },
-  spinner: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  spinner: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, justifyContent: 'center' },
 }));
 
 export default PlayerFrame;
