@@ -2,9 +2,10 @@ const assert = require('node:assert/strict');
 const { test } = require('node:test');
 const { getOutputPath } = require('../dev/stack/paths');
 const { acceptConsent, chooseSetlistBand, fillField, storeSetlist } = require('./support/aiSteps');
-const { createMember, readSignInCode } = require('./support/backend');
+const { createMember } = require('./support/backend');
 const { openApp } = require('./support/openApp');
 const { chainSteps, pressControl } = require('./support/sceneSteps');
+const { signInByEmail } = require('./support/signInSteps');
 const { waitUntil } = require('./support/waitUntil');
 
 // react-native-web reports a press only after the pointer has been down for 50 ms.
@@ -74,12 +75,10 @@ test('acceptance check 9: a 12-song setlist keeps its edit after a restart, and 
 });
 
 test("a guest's edited draft is saved after sign-in", async (testContext) => {
-  const email = 'setlist-guest@estruendo.test';
   const app = await openApp(testContext, { path: '/setlists/new' });
   await chainSteps(generateSetlist, renameThirdSong, pressControl('Guardar setlist'))(app);
 
-  await chainSteps(fillField('Correo electrónico', email), pressControl('Enviarme un código'))(app);
-  await fillField(/código/i, await readSignInCode(email))(app);
+  await signInByEmail(app);
 
   await app.page.getByRole('button', { name: 'Guardado en tu perfil' }).waitFor();
   await app.waitForIdle();

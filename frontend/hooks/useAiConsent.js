@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { usePreference } from './usePreference';
 
 /** `runWithConsent(action)` holds `action` until the user accepts. AiConsentSheet takes the rest. */
@@ -11,7 +10,6 @@ export const useAiConsent = () => {
     if (hasConsent) {
       action();
     } else {
-      Keyboard.dismiss();
       setPendingAction(() => action);
     }
   };

@@ -1,6 +1,12 @@
 import { getErrorMessage } from './errorMessages';
 
-const CODES_WITH_OWN_MESSAGE = ['dailyLimitReached', 'rateLimited', 'notFound', 'unauthenticated'];
+const CODES_WITH_OWN_MESSAGE = [
+  'dailyLimitReached',
+  'rateLimited',
+  'notFound',
+  'unauthenticated',
+  'idReused',
+];
 
 export const isDailyLimitError = (error) => error?.code === 'dailyLimitReached';
 
