@@ -1,4 +1,5 @@
 import { render } from '@testing-library/react-native';
+import { runInNewContext } from 'node:vm';
 import { Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
 import VideoPlayer from '../../adapters/VideoPlayer';
@@ -29,9 +30,32 @@ test('a player error calls onError', () => {
   expect(onError).toHaveBeenCalledTimes(1);
 });
 
+test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])('%s calls onError', (name) => {
+  const onError = jest.fn();
+
+  renderWebViewProps({ onError })[name]();
+
+  expect(onError).toHaveBeenCalledTimes(1);
+});
+
+test('the page pauses the video when it becomes hidden', () => {
+  const pauseVideo = jest.fn();
+  const document = Object.assign(new EventTarget(), { hidden: true });
+  const [, script] = /<script>(.+?)<\/script>/s.exec(renderWebViewProps().source.html);
+  runInNewContext(`${script} onYouTubeIframeAPIReady();`, {
+    document,
+    YT: { Player: jest.fn(() => ({ pauseVideo })) },
+  });
+
+  document.dispatchEvent(new Event('visibilitychange'));
+
+  expect(pauseVideo).toHaveBeenCalledTimes(1);
+});
+
 test.each([
   { url: 'https://app.estruendo.mobile/', isTopFrame: true },
-  { url: 'https://www.youtube.com/embed/aaaaaaaaaaa', isTopFrame: false },
+  { url: 'https://www.youtube.com/embed/aaaaaaaaaaa', isTopFrame: true },
+  { url: 'https://frames.example.com/', isTopFrame: false },
 ])('$url loads in the WebView', (request) => {
   expect(renderWebViewProps().onShouldStartLoadWithRequest(request)).toBe(true);
 });
