@@ -14,15 +14,45 @@ const ES_MODULE_PACKAGES = [
   'react-error-boundary',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
+// Without a Babel configuration file, the platform presets lose Expo's Babel preset.
+const buildTransform = (platform) => {
+  const [transformerName, options] = transform[SOURCE_PATTERN];
+  const transformer = [transformerName, { ...options, caller: { ...options.caller, platform } }];
+  return { [SOURCE_PATTERN]: transformer, '\\.mjs$': transformer };
+};
+
+const SHARED_OPTIONS = {
   roots: ['<rootDir>/test'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['./test/support/reactNativeVersion.js', 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/support/setup.js'],
-  // The first test of a file also pays for loading the app's modules.
-  testTimeout: 120_000,
-  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('.pnpm|', `.pnpm|${ES_MODULE_PACKAGES.join('|')}|`),
   ),
+};
+
+const buildPhoneProject = (platform) => ({
+  ...SHARED_OPTIONS,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test/phone'],
+  setupFiles: [...SHARED_OPTIONS.setupFiles, './test/phone/setup.js'],
+  transform: buildTransform(platform),
+});
+
+module.exports = {
+  // The first test of a file also pays for loading the app's modules.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...SHARED_OPTIONS,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testPathIgnorePatterns: ['<rootDir>/test/phone/'],
+      transform: buildTransform('ios'),
+    },
+    buildPhoneProject('ios'),
+    buildPhoneProject('android'),
+  ],
 };
