@@ -21,6 +21,7 @@ const { decodeCursor, encodeCursor } = require('../utils/cursor');
 // A query with both dates has 5 of each.
 const MAX_DISJUNCTION_COUNT_WITH_DATES = 19;
 
+const PAGE_READ_COUNT = PAGE_SIZE + 1;
 const CURSOR_FIELDS = [...SORT_FIELDS, 'id'];
 
 const getCursorValues = (event) => {
@@ -37,39 +38,45 @@ const buildBandQueries = (bandIds, filters, now) => {
   );
 };
 
-/** Reads until PAGE_SIZE documents match. Only `genre` and `bandId` can require a second page. */
-const readMatchingPage = async (query, cursor, filters) => {
-  const items = [];
-  let nextCursor = cursor;
-  do {
-    const page = await readPage(query, { sortFields: SORT_FIELDS, cursor: nextCursor });
-    items.push(...page.items.filter((document) => matchesEventFilters(document, filters)));
-    nextCursor = page.nextCursor;
-  } while (nextCursor && items.length < PAGE_SIZE);
-  return { items, nextCursor };
+/** Reads one page of each query. Together they cost at most one read a band, plus a page. */
+const readBandPages = (bandIds, { cursor, ...filters }, now) => {
+  const queries = buildBandQueries(bandIds, filters, now);
+  const readsPerQuery = Math.floor((bandIds.length + PAGE_READ_COUNT) / queries.length);
+  const pageSize = Math.min(PAGE_SIZE, readsPerQuery - 1);
+  return Promise.all(
+    queries.map((query) => readPage(query, { sortFields: SORT_FIELDS, cursor, pageSize })),
+  );
 };
 
-/** As `listUpcomingEvents`, for the events that are in `eventIds` or have one of `bandIds`. */
-const listUpcomingEventsByTargets = async ({ eventIds, bandIds }, { cursor, ...filters }, now) => {
-  // Every value before the id has a fixed length, so the joined values sort as the query does.
-  const cursorKey = cursor ? decodeCursor(cursor, CURSOR_FIELDS.length).join() : '';
-  const [eventsById, ...bandPages] = await Promise.all([
+/**
+ * As `listUpcomingEvents`, for the events that are in `eventIds` or have one of `bandIds`.
+ * With `genre` or `bandId`, a page can be short or empty and still have a successor.
+ */
+const listUpcomingEventsByTargets = async ({ eventIds, bandIds }, input, now) => {
+  const cursorKey = input.cursor ? decodeCursor(input.cursor, CURSOR_FIELDS.length).join() : '';
+  const [eventsById, bandPages] = await Promise.all([
     findEventsById(eventIds, now),
-    ...buildBandQueries(bandIds, filters, now).map((query) =>
-      readMatchingPage(query, cursor, filters),
-    ),
+    readBandPages(input.bandId ? [input.bandId] : bandIds, input, now),
   ]);
 
+  // After the earliest last event of the unfinished queries, the merged list would have gaps.
+  const [lastCompleteEvent] = bandPages
+    .filter((page) => page.nextCursor)
+    .map((page) => page.items.at(-1))
+    .sort(compareEvents);
   const isListed = (event) =>
     event.status !== 'past' &&
-    matchesEventFilters(event, filters) &&
-    getCursorValues(event).join() > cursorKey;
+    (eventIds.includes(event.id) || event.bandIds.some((id) => bandIds.includes(id))) &&
+    matchesEventFilters(event, input) &&
+    // Every value before the id has a fixed length, so the joined values sort as the query does.
+    getCursorValues(event).join() > cursorKey &&
+    (!lastCompleteEvent || compareEvents(event, lastCompleteEvent) <= 0);
   const eventsByBand = bandPages.flatMap((page) => page.items.map((item) => toEvent(item, now)));
-  const events = uniqBy([...eventsById.filter(isListed), ...eventsByBand], 'id');
+  const events = uniqBy([...eventsById, ...eventsByBand], 'id').filter(isListed);
 
   const items = events.sort(compareEvents).slice(0, PAGE_SIZE);
-  const hasNextPage = events.length > PAGE_SIZE || bandPages.some((page) => page.nextCursor);
-  return { items, nextCursor: hasNextPage ? encodeCursor(getCursorValues(items.at(-1))) : null };
+  const cursorEvent = events.length > PAGE_SIZE ? items.at(-1) : lastCompleteEvent;
+  return { items, nextCursor: cursorEvent ? encodeCursor(getCursorValues(cursorEvent)) : null };
 };
 
 module.exports = { listUpcomingEventsByTargets };
