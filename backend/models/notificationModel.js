@@ -1,6 +1,7 @@
 // Each notification gets the next `sequence` of its member's inbox in the transaction that stores
 // it. Sequence order is therefore commit order, which a timestamp would not guarantee.
 const { DAY_MS } = require('@estruendo/common/durations');
+const { PAGE_SIZE } = require('@estruendo/common/limits');
 const chunk = require('lodash/chunk');
 const omit = require('lodash/omit');
 const {
@@ -15,7 +16,6 @@ const {
 const { mapPage, readPage } = require('./pagination');
 
 const RETENTION_MS = 90 * DAY_MS;
-const MAX_POLL_ITEM_COUNT = 100;
 const SEQUENCE_LENGTH = 10;
 
 const getNotifications = (userId) => getUserCollection(userId, 'notifications');
@@ -66,7 +66,7 @@ const listInbox = async (userId, cursor) => {
 /** Lists what follows `pollCursor`, newest first. Any surplus is left for the next poll. */
 const pollInbox = async (userId, pollCursor) => {
   const documents = await readQuery(
-    getNotifications(userId).orderBy('sequence').startAfter(pollCursor).limit(MAX_POLL_ITEM_COUNT),
+    getNotifications(userId).orderBy('sequence').startAfter(pollCursor).limit(PAGE_SIZE),
   );
   return {
     items: documents.map(toNotification).reverse(),

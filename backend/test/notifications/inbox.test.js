@@ -54,16 +54,17 @@ test("a member can neither list nor mark another member's notifications", async 
   assert.deepEqual(await listUnreadIds(), ['a']);
 });
 
-test('polls from an empty inbox return each of 130 notifications once', async () => {
+test('polls from an empty inbox return each of 30 notifications once', async () => {
   const { pollCursor } = await listNotifications();
-  const ids = times(130, (index) => `n${index}`);
-  await deliverNotifications(ids.slice(0, 65));
-  await deliverNotifications(ids.slice(65));
+  const ids = times(30, (index) => `n${index}`);
+  await deliverNotifications(ids.slice(0, 15));
+  await deliverNotifications(ids.slice(15));
 
   const firstPoll = await listNotifications({ pollCursor });
   const secondPoll = await listNotifications({ pollCursor: firstPoll.pollCursor });
   const thirdPoll = await listNotifications({ pollCursor: secondPoll.pollCursor });
 
+  assert.equal(firstPoll.items.length, 20);
   assert.deepEqual(getIds([...secondPoll.items, ...firstPoll.items]), ids.toReversed());
   assert.deepEqual([thirdPoll.items, thirdPoll.pollCursor], [[], secondPoll.pollCursor]);
 });
