@@ -43,8 +43,7 @@ const readDocumentsById = async (collection, ids, transaction) => {
 };
 
 /** Splits the distinct `values` into arrays that each fit one `in` or `array-contains-any` filter. */
-const splitDisjunctions = (values, maxCount = MAX_DISJUNCTION_COUNT) =>
-  chunk([...new Set(values)], maxCount);
+const splitDisjunctions = (values) => chunk([...new Set(values)], MAX_DISJUNCTION_COUNT);
 
 /** Returns the documents of `query` whose `field` is one of any number of string `values`. */
 const readWhereIn = async (query, field, values, transaction) => {
@@ -59,6 +58,7 @@ const countDocuments = async (query, transaction) => {
 };
 
 module.exports = {
+  MAX_DISJUNCTION_COUNT,
   getCollection,
   getUserCollection,
   runTransaction,

@@ -60,28 +60,12 @@ const toEvent = (document, now) => ({
   announcedStatus: document.status,
 });
 
-const buildFilterKey = ({ country = '', city = '', genre = '', bandId }) =>
-  [country, normalizeSearchText(city), bandId ? `band:${bandId}` : genre].join('|');
-
-/** Returns a key for each filter combination that matches `event`, so one index serves them all. */
-const buildFilterKeys = ({ country, city, genres, bandIds }) => {
-  const locations = [{}, { country }, { city }, { country, city }];
-  const lineupFilters = [
-    {},
-    ...genres.map((genre) => ({ genre })),
-    ...bandIds.map((bandId) => ({ bandId })),
-  ];
-  return locations.flatMap((location) =>
-    lineupFilters.map((lineupFilter) => buildFilterKey({ ...location, ...lineupFilter })),
-  );
-};
-
 const toStoredFields = (event) => ({
   ...pick(event, EVENT_FIELDS),
   ...getEventDates(event),
   status: event.status === 'past' ? event.announcedStatus : event.status,
   expiresAt: getEventExpiry(event),
-  filterKeys: buildFilterKeys(event),
+  cityKey: normalizeSearchText(event.city),
   identityKey: buildEventKey(event),
   searchPrefixes: buildSearchPrefixes(getSearchTexts(event)).slice(0, MAX_SEARCH_PREFIX_COUNT),
 });
@@ -104,12 +88,18 @@ const findEventsByBand = async (bandId, now) => {
   return (await readQuery(query)).map((document) => toEvent(document, now));
 };
 
-const buildUpcomingQuery = ({ startDate, endDate }, now) => {
+const buildUpcomingQuery = ({ country, city, startDate, endDate }, now) => {
   const earliestStart = new Date(now - MAX_EVENT_DURATION_DAYS * DAY_MS);
   let query = getEvents()
     .select(...new Set([...EVENT_FIELDS, ...SORT_FIELDS]))
     .where('startsAt', '>=', earliestStart.toISOString())
     .where('expiresAt', '>', now.toISOString());
+  if (country) {
+    query = query.where('country', '==', country);
+  }
+  if (city) {
+    query = query.where('cityKey', '==', normalizeSearchText(city));
+  }
   if (startDate) {
     query = query.where('lastDate', '>=', startDate);
   }
@@ -119,25 +109,23 @@ const buildUpcomingQuery = ({ startDate, endDate }, now) => {
   return query;
 };
 
-/** Lists the events that are not past, in date order. */
+/** Lists the events that are not past, in date order. It takes `searchText` or filters, not both. */
 const listUpcomingEvents = async ({ cursor, pageSize, searchText, ...filters }, now) => {
   let query = buildUpcomingQuery(filters, now);
-  if (!searchText) {
-    query = query.where('filterKeys', 'array-contains', buildFilterKey(filters));
+  if (filters.bandId) {
+    query = query.where('bandIds', 'array-contains', filters.bandId);
+  } else if (filters.genre) {
+    query = query.where('genres', 'array-contains', filters.genre);
   }
   const pageOptions = { sortFields: SORT_FIELDS, cursor, pageSize, searchText, getSearchTexts };
   const page = await readSearchPage(query, pageOptions);
-  // A filter key holds a band or a genre, so their combination is checked in memory.
+  // Firestore allows one array filter in a query, so with `bandId`, `genre` is checked in memory.
   const items = page.items.filter((document) => matchesEventFilters(document, filters));
   return { ...page, items: items.map((document) => toEvent(document, now)) };
 };
 
 const hasUpcomingEvent = async (bandId, now, transaction) => {
-  let query = buildUpcomingQuery({}, now).where(
-    'filterKeys',
-    'array-contains',
-    buildFilterKey({ bandId }),
-  );
+  let query = buildUpcomingQuery({}, now).where('bandIds', 'array-contains', bandId);
   for (const field of SORT_FIELDS) {
     query = query.orderBy(field);
   }
@@ -166,7 +154,6 @@ const writeEvents = (writer, changes) => {
 
 module.exports = {
   SORT_FIELDS,
-  buildFilterKey,
   buildUpcomingQuery,
   toEvent,
   findEvent,

@@ -5,21 +5,17 @@ const {
   matchesEventFilters,
 } = require('@estruendo/common/events');
 const { PAGE_SIZE } = require('@estruendo/common/limits');
+const chunk = require('lodash/chunk');
 const uniqBy = require('lodash/uniqBy');
-const { splitDisjunctions } = require('./database');
-const {
-  SORT_FIELDS,
-  buildFilterKey,
-  buildUpcomingQuery,
-  findEventsById,
-  toEvent,
-} = require('./eventModel');
+const { MAX_DISJUNCTION_COUNT } = require('./database');
+const { SORT_FIELDS, buildUpcomingQuery, findEventsById, toEvent } = require('./eventModel');
 const { readPage } = require('./pagination');
 const { decodeCursor, encodeCursor } = require('../utils/cursor');
 
 // Firestore allows 100 filters and sort orders, and counts the filters once for each disjunction.
-// A query with both dates has 5 of each.
-const MAX_DISJUNCTION_COUNT_WITH_DATES = 19;
+const MAX_QUERY_COMPONENT_COUNT = 100;
+// The filters on startsAt, expiresAt and bandIds.
+const FIXED_FILTER_COUNT = 3;
 
 const PAGE_READ_COUNT = PAGE_SIZE + 1;
 const CURSOR_FIELDS = [...SORT_FIELDS, 'id'];
@@ -29,14 +25,17 @@ const getCursorValues = (event) => {
   return CURSOR_FIELDS.map((field) => fields[field]);
 };
 
-const buildBandQueries = (bandIds, filters, now) => {
-  const maxCount =
-    filters.startDate || filters.endDate ? MAX_DISJUNCTION_COUNT_WITH_DATES : undefined;
-  const filterKeys = bandIds.map((bandId) => buildFilterKey({ ...filters, bandId }));
-  return splitDisjunctions(filterKeys, maxCount).map((keys) =>
-    buildUpcomingQuery(filters, now).where('filterKeys', 'array-contains-any', keys),
-  );
+const getBandsPerQuery = ({ country, city, startDate, endDate }) => {
+  const filterCount =
+    FIXED_FILTER_COUNT + [country, city, startDate, endDate].filter(Boolean).length;
+  const maxCount = Math.floor((MAX_QUERY_COMPONENT_COUNT - CURSOR_FIELDS.length) / filterCount);
+  return Math.min(maxCount, MAX_DISJUNCTION_COUNT);
 };
+
+const buildBandQueries = (bandIds, filters, now) =>
+  chunk(bandIds, getBandsPerQuery(filters)).map((ids) =>
+    buildUpcomingQuery(filters, now).where('bandIds', 'array-contains-any', ids),
+  );
 
 /** Reads one page of each query. Together they cost at most one read a band, plus a page. */
 const readBandPages = (bandIds, { cursor, ...filters }, now) => {

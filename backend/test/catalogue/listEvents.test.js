@@ -3,7 +3,12 @@ const { test } = require('node:test');
 const times = require('lodash/times');
 const { setUpTestApi } = require('../support/testApi');
 const { countReads } = require('../support/testDatabase');
-const { createTestBands, createTestEvent, createTestEvents } = require('../support/testRecords');
+const {
+  createTestBand,
+  createTestBands,
+  createTestEvent,
+  createTestEvents,
+} = require('../support/testRecords');
 
 const api = setUpTestApi();
 
@@ -47,6 +52,23 @@ test('listEvents matches the genre of any band on the lineup', async () => {
 
   assert.deepEqual(await listEventNames({ genre: 'doomMetal' }), ['Mixed']);
 });
+
+// Each combination has its own composite index, which setUpTestApi checks.
+for (const location of ['', 'country=ES', 'city=Madrid', 'country=ES&city=Madrid']) {
+  for (const lineup of ['', 'genre=thrashMetal', 'bandId=yunque']) {
+    const query = [location, lineup].filter(Boolean).join('&');
+    test(`listEvents returns an event that matches the query "${query}"`, async () => {
+      await createTestEvents([{ id: 'match', bands: [await createTestBand({ id: 'yunque' })] }]);
+
+      const { items } = await api.guest.call('listEvents', query);
+
+      assert.deepEqual(
+        items.map((event) => event.id),
+        ['match'],
+      );
+    });
+  }
+}
 
 test('listEvents compares startDate and endDate with the date at the venue', async () => {
   await createTestEvents([
