@@ -34,14 +34,39 @@ export const createWriteQueue = ({
   const storedQueue = createStoredValue(storage, 'writeQueue');
   const retryTimer = createRetryTimer(() => replay(), MAX_RETRY_DELAY_MS);
   let accountId = null;
+  let hasLoaded = false;
   let latestSave = Promise.resolve();
   let activeReplay = null;
 
   const getWrites = () => selectPendingWrites(store.getState());
 
+  /** Puts the account's stored writes first, and discards those of any other account. */
+  const loadStoredWrites = async () => {
+    const queue = await storedQueue.readOrThrow();
+    if (hasLoaded || !accountId) {
+      return;
+    }
+    hasLoaded = true;
+    if (queue?.accountId === accountId) {
+      store.dispatch(setPendingWrites([...queue.writes, ...getWrites()]));
+    } else if (queue) {
+      await storedQueue.remove();
+    }
+  };
+
+  // Saving before a successful load would overwrite the stored writes.
+  const saveWrites = async () => {
+    if (!hasLoaded) {
+      await loadStoredWrites();
+    }
+    if (hasLoaded) {
+      await storedQueue.write({ accountId, writes: getWrites() });
+    }
+  };
+
   const applyAndSave = (action) => {
     store.dispatch(action);
-    latestSave = storedQueue.write({ accountId, writes: getWrites() }).catch(onStorageError);
+    latestSave = saveWrites().catch(onStorageError);
   };
 
   const sendWrite = (write) =>
@@ -120,6 +145,7 @@ export const createWriteQueue = ({
   /** Stops sending. The stored writes remain, for when the same account signs in again. */
   const close = () => {
     accountId = null;
+    hasLoaded = false;
     retryTimer.reset();
     store.dispatch(setPendingWrites([]));
   };
@@ -129,15 +155,10 @@ export const createWriteQueue = ({
     return storedQueue.remove();
   };
 
-  /** Loads the writes of `nextAccountId`, and discards those of any other account. */
-  const open = async (nextAccountId) => {
-    const queue = await storedQueue.read();
-    if (queue?.accountId === nextAccountId) {
-      store.dispatch(setPendingWrites(queue.writes));
-    } else if (queue) {
-      await clear().catch(onStorageError);
-    }
+  const open = (nextAccountId) => {
+    close();
     accountId = nextAccountId;
+    return loadStoredWrites().catch(onStorageError);
   };
 
   return { open, close, clear, enqueue, replay };

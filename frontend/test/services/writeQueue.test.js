@@ -180,6 +180,15 @@ describe('with a write that is pending offline', () => {
     expect(countPendingWrites(await app.restart())).toBe(1);
   });
 
+  test('a write after a failed read of the queue keeps the stored writes', async () => {
+    jest.spyOn(app.adapters.storage, 'getItem').mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+    await app.services.writeQueue.open(TEST_ACCOUNT_ID);
+
+    await enqueueWrites(app, profileWrite);
+
+    expect(countPendingWrites(await app.restart())).toBe(2);
+  });
+
   test('a write that would make the queue unreadable on Android is refused with a message', async () => {
     await enqueueWrites(app, { ...favouriteWrite, preview: { name: 'ñ'.repeat(750_000) } });
 
