@@ -9,6 +9,8 @@ const launchBrowser = () =>
     args: [
       '--disable-gpu',
       '--disable-quic',
+      // Phones do not snap glyphs to pixels, which changes where lines break.
+      '--font-render-hinting=none',
       '--no-first-run',
       '--disable-background-networking',
       '--disable-component-update',
