@@ -1,3 +1,5 @@
+const ARIA_LABEL_TYPES = ['View', 'Text', 'TextInput'];
+
 const isPressable = ({ props }) => Boolean(props.onClick ?? props.onPress);
 const isInput = ({ type }) => type === 'TextInput';
 const isControl = (element) => isPressable(element) || isInput(element);
@@ -12,11 +14,13 @@ const RULES = {
     type !== 'Text' && children?.some((child) => typeof child === 'string'),
   'a pressable without a role': (element) => isPressable(element) && !element.props.role,
   'a control without a label': (element) => isControl(element) && !hasLabel(element),
+  'an aria-label that phones ignore': ({ type, props }) =>
+    'aria-label' in props && !ARIA_LABEL_TYPES.includes(type),
   'a control that VoiceOver cannot reach': (element, ancestors) =>
     isControl(element) && ancestors.some(({ type, props }) => type === 'View' && props.accessible),
 };
 
-/** Describes each violation of RULES in `tree`, a result of `screen.toJSON()`. */
+/** Returns `{ ruleName, element }` for each violation in `tree`, a result of `screen.toJSON()`. */
 export const findViolations = (tree, ancestors = []) =>
   [tree]
     .flat()
