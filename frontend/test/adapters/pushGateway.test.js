@@ -6,6 +6,7 @@ import { createPushGateway } from '../../adapters/pushGateway';
 import { planReminders } from '../../utils/reminders';
 import { TEST_NOW, buildTestEvent, buildTestProfile } from '../support/testRecords';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-background-task');
 jest.mock('expo-notifications');
 jest.mock('expo-task-manager');
