@@ -52,10 +52,7 @@ const readWhereIn = async (query, field, values, transaction) => {
   return (await Promise.all(splitDisjunctions(queryValues).map(readChunk))).flat();
 };
 
-const countDocuments = async (query, transaction) => {
-  const snapshot = await (transaction ? transaction.get(query.count()) : query.count().get());
-  return snapshot.data().count;
-};
+const countDocuments = async (query) => (await query.count().get()).data().count;
 
 module.exports = {
   MAX_DISJUNCTION_COUNT,

@@ -1,26 +1,20 @@
-const { countDocuments, getUserCollection, readDocument } = require('./database');
+const { MAX_TEST_RESULT_COUNT } = require('@estruendo/common/personalityTests');
+const { getUserCollection, readDocument } = require('./database');
+const { setWithinLimit } = require('./limitedWrites');
 const { readPage } = require('./pagination');
 
 const getResults = (userId) => getUserCollection(userId, 'testResults');
 
-const findTestResult = (userId, id, transaction) =>
-  readDocument(getResults(userId).doc(id), transaction);
-
-const countTestResults = (userId, transaction) => countDocuments(getResults(userId), transaction);
+const findTestResult = (userId, id) => readDocument(getResults(userId).doc(id));
 
 /** Lists a member's results, newest first. */
 const listTestResults = (userId, cursor) =>
   readPage(getResults(userId), { sortFields: ['createdAt'], direction: 'desc', cursor });
 
-const writeTestResult = (writer, { id, ...fields }) =>
-  writer.set(getResults(fields.userId).doc(id), fields);
+/** Returns false if the member already has MAX_TEST_RESULT_COUNT other results. */
+const setTestResult = ({ id, ...fields }) =>
+  setWithinLimit(getResults(fields.userId).doc(id), fields, MAX_TEST_RESULT_COUNT);
 
 const deleteTestResult = (userId, id) => getResults(userId).doc(id).delete();
 
-module.exports = {
-  findTestResult,
-  countTestResults,
-  listTestResults,
-  writeTestResult,
-  deleteTestResult,
-};
+module.exports = { findTestResult, listTestResults, setTestResult, deleteTestResult };

@@ -1,8 +1,7 @@
 const { MAX_SETLIST_COUNT } = require('@estruendo/common/schemas/setlist');
 const isEqual = require('lodash/isEqual');
 const { findBand } = require('../models/bandModel');
-const { runTransaction } = require('../models/database');
-const { countSetlists, findSetlist, storeSetlist } = require('../models/setlistModel');
+const { findSetlist, storeSetlist } = require('../models/setlistModel');
 const { ApiError, createNotFoundError } = require('../utils/ApiError');
 const { grantAchievements } = require('./achievements');
 
@@ -16,31 +15,21 @@ const getBandName = (input, band, storedSetlist) => {
   return bandName;
 };
 
-const assertBelowSetlistLimit = async (userId, transaction) => {
-  if ((await countSetlists(userId, transaction)) >= MAX_SETLIST_COUNT) {
-    const message = `A member can store at most ${MAX_SETLIST_COUNT} setlists`;
-    throw new ApiError(409, 'limitReached', message);
-  }
-};
-
-const upsertSetlist = (userId, input, band, now) =>
-  runTransaction(async (transaction) => {
-    const storedSetlist = await findSetlist(userId, input.id, transaction);
-    if (!storedSetlist) {
-      await assertBelowSetlistLimit(userId, transaction);
-    }
-    const bandName = getBandName(input, band, storedSetlist);
-    const setlist = { userId, createdAt: now.toISOString(), ...storedSetlist, ...input, bandName };
-    if (!isEqual(setlist, storedSetlist)) {
-      setlist.updatedAt = now.toISOString();
-      storeSetlist(setlist, transaction);
-    }
-    return setlist;
-  });
-
 /** Creates or replaces the member's setlist `input.id`. A repeated save writes nothing. */
 const saveSetlist = async (userId, input, now) => {
-  const setlist = await upsertSetlist(userId, input, await findBand(input.bandId), now);
+  const [storedSetlist, band] = await Promise.all([
+    findSetlist(userId, input.id),
+    findBand(input.bandId),
+  ]);
+  const bandName = getBandName(input, band, storedSetlist);
+  const setlist = { userId, createdAt: now.toISOString(), ...storedSetlist, ...input, bandName };
+  if (!isEqual(setlist, storedSetlist)) {
+    setlist.updatedAt = now.toISOString();
+    if (!(await storeSetlist(setlist))) {
+      const message = `A member can store at most ${MAX_SETLIST_COUNT} setlists`;
+      throw new ApiError(409, 'limitReached', message);
+    }
+  }
   return { ...setlist, newAchievements: await grantAchievements(userId, ['firstSetlist'], now) };
 };
 

@@ -57,6 +57,16 @@ test('a page of favouritesOnly for 100 bands costs 185 reads among 200 unrelated
   assert.equal(await countReads(() => member.call('listEvents', { favouritesOnly: true })), 185);
 });
 
+test('a page of favouritesOnly for 40 bands costs 101 reads with every filter', async () => {
+  const bands = times(40, () => buildTestBand());
+  await createTestEvents(times(21, () => ({ bands })));
+  const member = await signInWithFavourites(api, { bands });
+  const query =
+    'favouritesOnly=true&country=ES&city=Madrid&genre=punk&startDate=2027-03-01&endDate=2027-03-31';
+
+  assert.equal(await countReads(() => member.call('listEvents', query)), 101);
+});
+
 /** Signs in a member whose favourite bands play 45 punk events, and then the event `doom`. */
 const signInWithLateMatch = async () => {
   const bands = [

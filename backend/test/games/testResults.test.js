@@ -1,8 +1,7 @@
 const assert = require('node:assert/strict');
 const { beforeEach, test } = require('node:test');
 const times = require('lodash/times');
-const { commitBatch } = require('../../models/database');
-const { writeTestResult } = require('../../models/testResultModel');
+const { setTestResult } = require('../../models/testResultModel');
 const { setUpTestApi } = require('../support/testApi');
 
 const api = setUpTestApi();
@@ -82,9 +81,7 @@ test('saveTestResult returns 401 for a guest', async () => {
 
 test('with 100 stored results, saveTestResult refuses a new one and accepts a retry', async () => {
   const { body: result } = await sendResult();
-  await commitBatch((batch) =>
-    times(99, (index) => writeTestResult(batch, { ...result, id: `copy-${index}` })),
-  );
+  await Promise.all(times(99, (index) => setTestResult({ ...result, id: `copy-${index}` })));
 
   const { status, body } = await sendResult({ id: 'new' });
 
