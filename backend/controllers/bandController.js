@@ -1,7 +1,7 @@
 const bandModel = require('../models/bandModel');
 const { listBandLocationCounts } = require('../models/locationModel');
-const { findBandDetail } = require('../services/bandDetail');
-const { groupLocations } = require('../services/locationFilters');
+const { findBandDetail } = require('../services/catalogue/bandDetail');
+const { groupLocations } = require('../services/catalogue/locationFilters');
 const { createNotFoundError } = require('../utils/ApiError');
 
 const listBands = async (request, response) => {

@@ -1,5 +1,5 @@
-const { drawBattle } = require('../services/battlePairs');
-const { castVote } = require('../services/battleVotes');
+const { drawBattle } = require('../services/games/battlePairs');
+const { castVote } = require('../services/games/battleVotes');
 const { getLocalDate } = require('../utils/dates');
 
 const getBattle = async ({ user, input, now, timeZone }, response) => {

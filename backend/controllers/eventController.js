@@ -1,7 +1,7 @@
 const { findEvent, listUpcomingEvents } = require('../models/eventModel');
 const { listEventLocationCounts } = require('../models/locationModel');
-const { listFavouriteEvents } = require('../services/favourites');
-const { groupLocations } = require('../services/locationFilters');
+const { listFavouriteEvents } = require('../services/accounts/favourites');
+const { groupLocations } = require('../services/catalogue/locationFilters');
 const { createNotFoundError } = require('../utils/ApiError');
 
 const listEvents = async (request, response) => {

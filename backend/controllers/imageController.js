@@ -1,5 +1,5 @@
 const { findImage } = require('../models/imageModel');
-const { storeUpload } = require('../services/imageUploads');
+const { storeUpload } = require('../services/images/imageUploads');
 const { createNotFoundError } = require('../utils/ApiError');
 
 const uploadImage = async (request, response, { hashKey }) => {

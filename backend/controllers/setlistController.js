@@ -1,5 +1,5 @@
 const setlistModel = require('../models/setlistModel');
-const setlistService = require('../services/setlists');
+const setlistService = require('../services/games/setlists');
 
 const saveSetlist = async (request, response) => {
   response.json(await setlistService.saveSetlist(request.user.id, request.input, request.now));

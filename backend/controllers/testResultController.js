@@ -1,5 +1,5 @@
 const testResultModel = require('../models/testResultModel');
-const { storeTestResult } = require('../services/testResults');
+const { storeTestResult } = require('../services/games/testResults');
 
 const saveTestResult = async ({ user, input, now }, response) => {
   response.json(await storeTestResult(user.id, input, now));

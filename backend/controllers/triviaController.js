@@ -1,5 +1,5 @@
-const { drawQuestions, getDailyQuestions } = require('../services/triviaQuestions');
-const { submitRound } = require('../services/triviaRounds');
+const { drawQuestions, getDailyQuestions } = require('../services/games/triviaQuestions');
+const { submitRound } = require('../services/games/triviaRounds');
 const { getLocalDate } = require('../utils/dates');
 
 const getTriviaQuestions = async ({ input, now, timeZone }, response) => {

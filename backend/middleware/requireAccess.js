@@ -23,6 +23,8 @@ const hasStringClaims = (idToken) => {
   return ['aud', 'iss', 'sub'].every((name) => typeof claims?.[name] === 'string');
 };
 
+const hasAuthorization = (request) => Boolean(request.get('Authorization'));
+
 const verifyBearerToken = async (request) => {
   const idToken = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
   if (!idToken || !hasStringClaims(idToken)) {
@@ -67,4 +69,4 @@ const requireAccess = async (route, request) => {
   }
 };
 
-module.exports = { requireAccess };
+module.exports = { hasAuthorization, requireAccess };

@@ -13,6 +13,7 @@ const {
   listChatMessages,
   reportAiResponse,
 } = require('../controllers/aiController');
+const { hasAuthorization } = require('../middleware/requireAccess');
 
 // The controller checks the other fields against the schema of this kind alone, so that the field
 // errors never come from another kind's schema.
@@ -21,8 +22,6 @@ const aiRequestKindSchema = {
   properties: { kind: { type: 'string', enum: Object.keys(AI_REQUEST_SCHEMAS) } },
   required: ['kind'],
 };
-
-const hasAuthorization = (request) => Boolean(request.get('Authorization'));
 
 module.exports = [
   {

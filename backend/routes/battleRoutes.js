@@ -1,6 +1,7 @@
 const { MAX_EXCLUDED_PAIR_COUNT } = require('@estruendo/common/battle');
 const { buildObjectSchema, idSchema } = require('@estruendo/common/schemas/fields');
 const { getBattle, voteBattle } = require('../controllers/battleController');
+const { hasAuthorization } = require('../middleware/requireAccess');
 
 const PAIR_ID_PATTERN = '[\\w-]+:[\\w-]+';
 
@@ -21,7 +22,7 @@ module.exports = [
   {
     name: 'getBattle',
     access: 'guest',
-    requiresMember: (request) => Boolean(request.get('Authorization')),
+    requiresMember: hasAuthorization,
     schema: getBattleSchema,
     controller: getBattle,
   },

@@ -7,6 +7,7 @@ module.exports = [
     name: 'toggleFavourite',
     access: 'member',
     schema: toggleFavouriteSchema,
+    readOnlyFields: ['newAchievements'],
     controller: toggleFavourite,
   },
   {

@@ -7,7 +7,15 @@ module.exports = [
     name: 'saveSetlist',
     access: 'member',
     schema: setlistSchema,
-    readOnlyFields: ['userId', 'createdAt', 'updatedAt', 'newAchievements'],
+    // The last two let a response of generateAiResponse be saved as it is.
+    readOnlyFields: [
+      'userId',
+      'createdAt',
+      'updatedAt',
+      'newAchievements',
+      'kind',
+      'remainingMessageCount',
+    ],
     controller: saveSetlist,
   },
   { name: 'listSetlists', access: 'member', schema: pageInputSchema, controller: listSetlists },

@@ -41,7 +41,15 @@ module.exports = [
     name: 'submitTriviaRound',
     access: 'member',
     schema: submitTriviaRoundSchema,
-    readOnlyFields: ['userId', 'score', 'date'],
+    readOnlyFields: [
+      'userId',
+      'score',
+      'date',
+      'bestTriviaScore',
+      'triviaStreak',
+      'lastTriviaDate',
+      'newAchievements',
+    ],
     controller: submitTriviaRound,
   },
 ];

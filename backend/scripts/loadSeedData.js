@@ -2,7 +2,7 @@
 const { initializeApp } = require('firebase-admin/app');
 const { getRequiredSetting } = require('../config/settings');
 const { SEED_DATA } = require('../data');
-const { loadSeedData } = require('../services/seedData');
+const { loadSeedData } = require('../services/catalogue/seedData');
 
 const seedProject = async () => {
   const projectId = getRequiredSetting('GOOGLE_CLOUD_PROJECT');

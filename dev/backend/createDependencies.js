@@ -1,9 +1,11 @@
 const mapValues = require('lodash/mapValues');
-const { createChatCompletionsClient } = require('../../backend/adapters/chatCompletionsClient');
-const { createFeedClient } = require('../../backend/adapters/feedClient');
-const { createSmtpMailer } = require('../../backend/adapters/smtpMailer');
-const { IP_LIMITS } = require('../../backend/config/ipLimits');
-const { getRequiredSetting } = require('../../backend/config/settings');
+const {
+  createChatCompletionsClient,
+} = require('@estruendo/backend/adapters/chatCompletionsClient');
+const { createFeedClient } = require('@estruendo/backend/adapters/feedClient');
+const { createSmtpMailer } = require('@estruendo/backend/adapters/smtpMailer');
+const { IP_LIMITS } = require('@estruendo/backend/config/ipLimits');
+const { getRequiredSetting } = require('@estruendo/backend/config/settings');
 const { createFakeAiClient } = require('./fakeAiClient');
 const { createFakePushGateway } = require('./fakePushGateway');
 

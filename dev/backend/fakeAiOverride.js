@@ -1,7 +1,9 @@
 // Lets an acceptance test put its own model server behind the running backend. The address goes
 // through the Firestore emulator, because the functions run in another process.
-const { createChatCompletionsClient } = require('../../backend/adapters/chatCompletionsClient');
-const { getCollection, readDocument } = require('../../backend/models/database');
+const {
+  createChatCompletionsClient,
+} = require('@estruendo/backend/adapters/chatCompletionsClient');
+const { getCollection, readDocument } = require('@estruendo/backend/models/database');
 
 const getOverrideReference = () => getCollection('devSettings').doc('aiServer');
 

@@ -1,4 +1,4 @@
-const { createFunctions } = require('../../backend/createFunctions');
+const { createFunctions } = require('@estruendo/backend/createFunctions');
 const { createDependencies } = require('./createDependencies');
 
 module.exports = createFunctions({ createDependencies });

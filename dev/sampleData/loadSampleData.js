@@ -1,6 +1,6 @@
 const { SEED_DATA } = require('../../backend/data');
 const { getCollection, readDocument } = require('../../backend/models/database');
-const { loadSeedData } = require('../../backend/services/seedData');
+const { loadSeedData } = require('../../backend/services/catalogue/seedData');
 const { storeSampleCatalogue } = require('./sampleCatalogue');
 const { createTestLogins } = require('./testLogins');
 

@@ -12,9 +12,9 @@ const {
   buildBand,
   buildEvent,
   buildReleaseAlert,
-} = require('../../backend/services/catalogueRecords');
-const { buildQuote } = require('../../backend/services/gameRecords');
-const { storeImage } = require('../../backend/services/images');
+} = require('../../backend/services/catalogue/catalogueRecords');
+const { buildQuote } = require('../../backend/services/games/gameRecords');
+const { storeImage } = require('../../backend/services/images/imageStorage');
 const sampleBands = require('../data/bands.json');
 const sampleEvents = require('../data/events.json');
 const sampleQuotes = require('../data/quotes.json');

@@ -1,4 +1,7 @@
-const { getAuth } = require('firebase-admin/auth');
+const {
+  createVerifiedAuthAccount,
+  findAuthAccount,
+} = require('../../backend/models/authAccountModel');
 const { commitBatch } = require('../../backend/models/database');
 const { buildNewUser, writeUser } = require('../../backend/models/userModel');
 
@@ -9,7 +12,8 @@ const TEST_LOGINS = [
 
 const createTestLogins = async (now) => {
   for (const { email, ...userFields } of TEST_LOGINS) {
-    const { uid } = await getAuth().createUser({ email, emailVerified: true });
+    // An interrupted first start can leave the account without its User.
+    const { uid } = (await findAuthAccount(email)) ?? (await createVerifiedAuthAccount(email));
     const user = { ...buildNewUser({ authId: uid, email, now }), ...userFields };
     await commitBatch((batch) => writeUser(batch, user));
   }

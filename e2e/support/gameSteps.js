@@ -2,8 +2,7 @@ const { randomUUID } = require('node:crypto');
 const { TEST_QUESTION_COUNT } = require('@estruendo/common/personalityTests');
 const { TRIVIA_OPTION_COUNT } = require('@estruendo/common/trivia');
 const { createMember } = require('./backend');
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const { pressButton } = require('./editorActions');
 
 /** Plays `questions` from the intro to the summary, failing those at `wrongIndexes`. */
 const playTriviaRound = async ({ page }, questions, wrongIndexes = []) => {

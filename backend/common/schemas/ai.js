@@ -42,7 +42,6 @@ const aiReportSchema = buildObjectSchema(
 
 module.exports = {
   DAILY_MESSAGE_LIMIT,
-  MAX_CHAT_TEXT_LENGTH,
   MAX_LIKED_BAND_COUNT,
   RECOMMENDATION_MOODS,
   AI_REPORT_REASONS,

@@ -12,7 +12,7 @@ const {
   writeUserChanges,
 } = require('../../models/userModel');
 const { ApiError, createFieldError } = require('../../utils/ApiError');
-const { getGameSummary } = require('../achievements');
+const { getGameSummary } = require('../games/achievements');
 
 const createDeletedAccountError = () =>
   new ApiError(401, 'accountDeleted', 'The account of the ID token was deleted');

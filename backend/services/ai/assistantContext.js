@@ -11,7 +11,7 @@ const { findMentionedBands } = require('./catalogueBands');
 // These limits bound both the Firestore reads and the length of the prompt.
 const HISTORY_MESSAGE_COUNT = 10;
 const MAX_CONVERSATION_BAND_COUNT = 6;
-const MAX_FAVOURITE_COUNT = 20;
+const FAVOURITE_COUNT_PER_TYPE = 20;
 const EVENT_COUNT_PER_SOURCE = 5;
 
 const listNextEvents = async (filters, now) =>
@@ -45,8 +45,8 @@ const readConversation = async (user, text, now) => {
 
 const readFavourites = async (userId, now) => {
   const [bandIds, favouriteEventIds] = await Promise.all([
-    listFavouriteTargetIds(userId, 'band', MAX_FAVOURITE_COUNT),
-    listFavouriteTargetIds(userId, 'event', MAX_FAVOURITE_COUNT),
+    listFavouriteTargetIds(userId, 'band', FAVOURITE_COUNT_PER_TYPE),
+    listFavouriteTargetIds(userId, 'event', FAVOURITE_COUNT_PER_TYPE),
   ]);
   // Listed separately, so that a band's long tour cannot displace the favourite events.
   const [favouriteBands, ...eventPages] = await Promise.all([

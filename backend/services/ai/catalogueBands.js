@@ -3,8 +3,7 @@ const { normalizeSearchText, splitWords } = require('@estruendo/common/text');
 const pick = require('lodash/pick');
 const range = require('lodash/range');
 const sortBy = require('lodash/sortBy');
-const { findBandsById, findBandsByName } = require('../../models/bandModel');
-const { createNotFoundError } = require('../../utils/ApiError');
+const { findBandsByName } = require('../../models/bandModel');
 
 const MAX_NAME_WORD_COUNT = 8;
 // 20 queries at most. A message of 100 words is still searched for names of up to 6 words.
@@ -14,16 +13,6 @@ const MAX_CANDIDATE_NAME_COUNT = 600;
 const describeBand = (band) => pick(band, 'name', 'genres', 'city', 'country', 'formedYear');
 
 const toBandCard = (band) => pick(band, 'id', 'name', 'genres', 'city', 'country', 'imageUrl');
-
-/** Returns the bands with `ids`, or throws a 404 that names a missing one. */
-const getBandsById = async (ids) => {
-  const bands = await findBandsById(ids);
-  const missingId = ids.find((id) => !bands.some((band) => band.id === id));
-  if (missingId) {
-    throw createNotFoundError('band', missingId);
-  }
-  return bands;
-};
 
 /** Returns a card for each of `names`, or null where no band, or more than one, has that name. */
 const matchBandCards = async (names) => {
@@ -46,4 +35,4 @@ const findMentionedBands = async (text) => {
   return sortBy(await findBandsByName(names), (band) => -band.name.length);
 };
 
-module.exports = { describeBand, getBandsById, matchBandCards, findMentionedBands };
+module.exports = { describeBand, matchBandCards, findMentionedBands };

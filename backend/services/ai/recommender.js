@@ -5,7 +5,8 @@ const differenceBy = require('lodash/differenceBy');
 const uniqBy = require('lodash/uniqBy');
 const { findAiResponse, buildAiResponseDocuments } = require('../../models/aiResponseModel');
 const { AiError } = require('../../utils/AiError');
-const { describeBand, getBandsById, matchBandCards } = require('./catalogueBands');
+const { getBandsById } = require('../catalogue/bandLookup');
+const { describeBand, matchBandCards } = require('./catalogueBands');
 const { buildDataMessage } = require('./modelMessages');
 
 const RECOMMENDATION_COUNT = 5;

@@ -8,7 +8,8 @@ const truncate = require('lodash/truncate');
 const uniqBy = require('lodash/uniqBy');
 const { findAiResponse, buildAiResponseDocuments } = require('../../models/aiResponseModel');
 const { AiError } = require('../../utils/AiError');
-const { describeBand, getBandsById } = require('./catalogueBands');
+const { getBandsById } = require('../catalogue/bandLookup');
+const { describeBand } = require('./catalogueBands');
 const { buildDataMessage } = require('./modelMessages');
 
 const instructions = `Write a concert setlist for "band", with exactly "songCount" different songs in playing order.

@@ -3,7 +3,7 @@ const { normalizeSearchText } = require('@estruendo/common/text');
 const { findBandsById, findBandsByName, writeBands } = require('../../models/bandModel');
 const { hasUpcomingEvent } = require('../../models/eventModel');
 const { ApiError } = require('../../utils/ApiError');
-const { buildBand } = require('../catalogueRecords');
+const { buildBand } = require('../catalogue/catalogueRecords');
 const { updateBandCopies } = require('./bandCopies');
 const { rejectField } = require('./fieldErrors');
 
@@ -11,13 +11,13 @@ const { rejectField } = require('./fieldErrors');
 const getBandKey = ({ name, country, city }) =>
   [name, country, city].map(normalizeSearchText).join('|');
 
-const prepareBand = (input, { namesakes, before, userId, now }) => {
+const prepareBand = (input, { sameNameBands, before, userId, now }) => {
   const currentYear = now.getUTCFullYear();
   if (input.formedYear > currentYear) {
     const message = `must be <= ${currentYear}`;
     return rejectField('formedYear', { code: 'tooLarge', message, limit: currentYear });
   }
-  const duplicate = namesakes.find(
+  const duplicate = sameNameBands.find(
     (band) => band.id !== input.id && getBandKey(band) === getBandKey(input),
   );
   if (duplicate) {
@@ -40,7 +40,7 @@ const bandType = {
   findById: findBandsById,
   write: writeBands,
   loadContext: async ({ name }, transaction) => ({
-    namesakes: await findBandsByName([name], transaction),
+    sameNameBands: await findBandsByName([name], transaction),
   }),
   prepareRecord: prepareBand,
   assertDeletable: assertBandIsDeletable,

@@ -1,6 +1,6 @@
 const { quoteSchema } = require('@estruendo/common/schemas/quote');
 const { findQuotesByDate, findQuotesById, writeQuotes } = require('../../models/quoteModel');
-const { buildQuote } = require('../gameRecords');
+const { buildQuote } = require('../games/gameRecords');
 const { rejectField } = require('./fieldErrors');
 
 const prepareQuote = (input, { sameDateQuotes, now }) => {

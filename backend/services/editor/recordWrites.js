@@ -10,6 +10,7 @@
 const chunk = require('lodash/chunk');
 const differenceBy = require('lodash/differenceBy');
 const isEqual = require('lodash/isEqual');
+const map = require('lodash/map');
 const omit = require('lodash/omit');
 const { toCreations } = require('../../models/changes');
 const { runTransaction } = require('../../models/database');
@@ -89,11 +90,9 @@ const deleteRecord = async (recordType, id, now) => {
   await recordType.updateCopies?.(id, now);
 };
 
-const getIds = (records) => records.map((record) => record.id);
-
 const createChunk = (recordType, records, now) =>
   runTransaction(async (transaction) => {
-    const existingRecords = await recordType.findById(getIds(records), transaction, now);
+    const existingRecords = await recordType.findById(map(records, 'id'), transaction, now);
     const changes = toCreations(differenceBy(records, existingRecords, 'id'));
     if (changes.length > 0) {
       recordType.write(transaction, changes);
@@ -111,7 +110,7 @@ const createRecords = async (recordType, records, { now }) => {
   for (const recordChunk of chunk(records, RECORDS_PER_COMMIT)) {
     createdCount += await createChunk(recordType, recordChunk, now);
   }
-  await announcePendingRecords(getIds(records), now);
+  await announcePendingRecords(map(records, 'id'), now);
   return createdCount;
 };
 

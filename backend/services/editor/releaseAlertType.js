@@ -1,7 +1,7 @@
 const { releaseAlertSchema } = require('@estruendo/common/schemas/releaseAlert');
 const { findBand } = require('../../models/bandModel');
 const { findReleaseAlertsById, writeReleaseAlerts } = require('../../models/releaseAlertModel');
-const { buildReleaseAlert } = require('../catalogueRecords');
+const { buildReleaseAlert } = require('../catalogue/catalogueRecords');
 const { buildReleaseAnnouncement } = require('../notifications/announcements');
 const { buildUnknownBandError, rejectField } = require('./fieldErrors');
 

@@ -6,7 +6,7 @@ const {
   findTriviaQuestionsById,
   writeTriviaQuestions,
 } = require('../../models/triviaQuestionModel');
-const { buildTriviaQuestion } = require('../gameRecords');
+const { buildTriviaQuestion } = require('../games/gameRecords');
 
 const prepareTriviaQuestion = (input, { now }) => {
   const fieldErrors = findRepeatedOptionErrors(input);

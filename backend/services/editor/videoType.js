@@ -1,7 +1,7 @@
 const { parseVideoIdOrUrl, videoSchema } = require('@estruendo/common/schemas/video');
 const { findBand } = require('../../models/bandModel');
 const { findVideosById, writeVideos } = require('../../models/videoModel');
-const { buildVideo } = require('../catalogueRecords');
+const { buildVideo } = require('../catalogue/catalogueRecords');
 const { buildUnknownBandError, rejectField } = require('./fieldErrors');
 
 const prepareVideo = (input, { band, before, now }) => {

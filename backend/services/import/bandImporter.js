@@ -49,9 +49,9 @@ const readInput = ({ readCell }) => ({
 
 const buildKey = (band) => buildIdentityKey([getBandKey(band)]);
 
-// A form refuses a duplicate band. An import skips it, so the rule gets no namesakes.
+// A form refuses a duplicate band. An import skips it, so the rule gets no sameNameBands.
 const prepareRecords = async (inputs, { userId, now }) => ({
-  results: inputs.map((input) => bandType.prepareRecord(input, { namesakes: [], userId, now })),
+  results: inputs.map((input) => bandType.prepareRecord(input, { sameNameBands: [], userId, now })),
   storedKeys: (await findBandsByName(inputs.map((input) => input.name))).map(buildKey),
 });
 

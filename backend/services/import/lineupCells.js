@@ -47,10 +47,10 @@ const loadBandsByName = async (lineupCells) => {
 /** Returns the one band that a lineup's `entry` names. */
 const parseBand = (entry, bandsByName, language) => {
   const { name, originParts } = splitOrigin(entry);
-  const namesakes = bandsByName.get(normalizeSearchText(name)) ?? [];
+  const sameNameBands = bandsByName.get(normalizeSearchText(name)) ?? [];
   const bands =
     bandsByName.get(normalizeSearchText(entry)) ??
-    namesakes.filter((band) => hasOrigin(band, originParts));
+    sameNameBands.filter((band) => hasOrigin(band, originParts));
   if (bands.length === 0) {
     const message = 'names a band that is not in the catalogue; "|" separates bands';
     throw new CellError('unknownBand', message, { value: entry });

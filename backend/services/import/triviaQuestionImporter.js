@@ -1,5 +1,6 @@
 const { IMPORT_COLUMNS } = require('@estruendo/common/importColumns');
 const { normalizeOption } = require('@estruendo/common/schemas/triviaQuestion');
+const { OPTION_LETTERS } = require('@estruendo/common/trivia');
 const uniq = require('lodash/uniq');
 const { findTriviaQuestionsByText } = require('../../models/triviaQuestionModel');
 const { buildTriviaQuestionKey } = require('../../utils/identityKey');
@@ -8,7 +9,6 @@ const { CellError } = require('./CellError');
 const { createChoiceParser, parseBoolean, splitCell } = require('./cells');
 
 const OPTION_KEYS = IMPORT_COLUMNS.triviaQuestion.options.replaces;
-const OPTION_LETTERS = 'abcd';
 const OPTION_REFERENCE_PATTERN =
   /^(?:opcion|option|respuesta|answer)? ?\(?(?:([a-d])|([1-4]))[.)]?$/;
 
@@ -24,7 +24,7 @@ const parseDifficulty = createChoiceParser(
 /** Returns the index that "b", "2" or "opcion b" refers to, or -1. */
 const findReferencedIndex = (answer) => {
   const [, letter, number = 0] = OPTION_REFERENCE_PATTERN.exec(answer) ?? [];
-  return letter ? OPTION_LETTERS.indexOf(letter) : number - 1;
+  return letter ? OPTION_LETTERS.indexOf(letter.toUpperCase()) : number - 1;
 };
 
 /** Returns the index of the option that `cell` gives by letter, by number from 1, or by text. */

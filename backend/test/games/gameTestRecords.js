@@ -3,7 +3,7 @@ const times = require('lodash/times');
 const { toCreations } = require('../../models/changes');
 const { commitBatch } = require('../../models/database');
 const { writeTriviaQuestions } = require('../../models/triviaQuestionModel');
-const { buildTriviaQuestion } = require('../../services/gameRecords');
+const { buildTriviaQuestion } = require('../../services/games/gameRecords');
 const { TEST_NOW } = require('../support/testRecords');
 
 const commitQuestionChanges = (changes) =>

@@ -3,7 +3,7 @@ const { test } = require('node:test');
 const { toCreations } = require('../../models/changes');
 const { commitBatch } = require('../../models/database');
 const { writeQuotes } = require('../../models/quoteModel');
-const { buildQuote } = require('../../services/gameRecords');
+const { buildQuote } = require('../../services/games/gameRecords');
 const { setUpTestApi } = require('../support/testApi');
 const { TEST_NOW } = require('../support/testRecords');
 

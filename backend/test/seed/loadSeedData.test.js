@@ -9,8 +9,8 @@ const {
   countActiveTriviaQuestions,
   writeTriviaQuestions,
 } = require('../../models/triviaQuestionModel');
-const { buildTriviaQuestion } = require('../../services/gameRecords');
-const { loadSeedData } = require('../../services/seedData');
+const { buildTriviaQuestion } = require('../../services/games/gameRecords');
+const { loadSeedData } = require('../../services/catalogue/seedData');
 const { setUpTestApi } = require('../support/testApi');
 const { TEST_NOW, createTestBand } = require('../support/testRecords');
 

@@ -4,7 +4,7 @@ const { toCreations } = require('../../models/changes');
 const { commitBatch } = require('../../models/database');
 const { writeEvents } = require('../../models/eventModel');
 const { writeVideos } = require('../../models/videoModel');
-const { buildBand, buildEvent, buildVideo } = require('../../services/catalogueRecords');
+const { buildBand, buildEvent, buildVideo } = require('../../services/catalogue/catalogueRecords');
 
 const TEST_NOW = new Date('2027-01-08T12:00:00Z');
 

@@ -1,4 +1,4 @@
-const { createFieldError } = require('../utils/ApiError');
+const { createFieldError } = require('../../utils/ApiError');
 
 const MAX_STORED_BYTES = 300_000;
 const MAX_INPUT_PIXELS = 50_000_000;

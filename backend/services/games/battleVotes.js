@@ -1,6 +1,11 @@
-const { findBandsById } = require('../models/bandModel');
-const { createVote, findVoteCounts, findVotedPairIds, hasVote } = require('../models/battleModel');
-const { ApiError, createFieldError, createNotFoundError } = require('../utils/ApiError');
+const {
+  createVote,
+  findVoteCounts,
+  findVotedPairIds,
+  hasVote,
+} = require('../../models/battleModel');
+const { ApiError, createFieldError } = require('../../utils/ApiError');
+const { getBandsById } = require('../catalogue/bandLookup');
 const { grantAchievements } = require('./achievements');
 const { findSharedGenre } = require('./battlePairs');
 
@@ -14,11 +19,7 @@ const assertValidPair = async ({ bandAId, bandBId, winnerId }) => {
   if (!bandIds.includes(winnerId)) {
     throw createFieldError('winnerId', 'invalid', 'must equal bandAId or bandBId');
   }
-  const bands = await findBandsById(bandIds);
-  const missingId = bandIds.find((id) => !bands.some((band) => band.id === id));
-  if (missingId) {
-    throw createNotFoundError('band', missingId);
-  }
+  const bands = await getBandsById(bandIds);
   if (!findSharedGenre(...bands)) {
     throw createFieldError('bandBId', 'invalid', 'must share a genre with bandAId');
   }

@@ -5,17 +5,17 @@ const { buildSortKey } = require('@estruendo/common/text');
 const difference = require('lodash/difference');
 const map = require('lodash/map');
 const sortBy = require('lodash/sortBy');
-const { findBand, findBandsById } = require('../models/bandModel');
-const { findEvent, findEventsById } = require('../models/eventModel');
-const { listUpcomingEventsByTargets } = require('../models/favouriteEventModel');
+const { findBand, findBandsById } = require('../../models/bandModel');
+const { findEvent, findEventsById } = require('../../models/eventModel');
+const { listUpcomingEventsByTargets } = require('../../models/favouriteEventModel');
 const {
   countFavourites,
   createFavourite,
   deleteFavourites,
   listFavouriteTargetIds,
-} = require('../models/favouriteModel');
-const { ApiError, createNotFoundError } = require('../utils/ApiError');
-const { grantAchievements } = require('./achievements');
+} = require('../../models/favouriteModel');
+const { ApiError, createNotFoundError } = require('../../utils/ApiError');
+const { grantAchievements } = require('../games/achievements');
 
 const assertTargetExists = async ({ targetType, targetId }, now) => {
   const record = await (targetType === 'band' ? findBand(targetId) : findEvent(targetId, now));

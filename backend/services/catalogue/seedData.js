@@ -1,31 +1,30 @@
 const { SECOND_MS } = require('@estruendo/common/durations');
 const { normalizeSearchText } = require('@estruendo/common/text');
 const chunk = require('lodash/chunk');
-const { findBandsById, findBandsByName, writeBands } = require('../models/bandModel');
-const { toCreations } = require('../models/changes');
-const { commitBatch } = require('../models/database');
-const { findLoadedRecordIds, writeSeedRecord } = require('../models/seedRecordModel');
+const map = require('lodash/map');
+const { findBandsById, findBandsByName, writeBands } = require('../../models/bandModel');
+const { toCreations } = require('../../models/changes');
+const { commitBatch } = require('../../models/database');
+const { findLoadedRecordIds, writeSeedRecord } = require('../../models/seedRecordModel');
 const {
   findTriviaQuestionsById,
   findTriviaQuestionsByText,
   writeTriviaQuestions,
-} = require('../models/triviaQuestionModel');
-const { findVideosById, writeVideos } = require('../models/videoModel');
-const { buildTriviaQuestionKey } = require('../utils/identityKey');
+} = require('../../models/triviaQuestionModel');
+const { findVideosById, writeVideos } = require('../../models/videoModel');
+const { buildTriviaQuestionKey } = require('../../utils/identityKey');
 const { buildBand, buildVideo } = require('./catalogueRecords');
-const { buildTriviaQuestion } = require('./gameRecords');
+const { buildTriviaQuestion } = require('../games/gameRecords');
 
 // Firestore limits a commit to 10 MiB, index entries included.
 const BATCH_SIZE = 50;
-
-const getIds = (records) => records.map((record) => record.id);
 
 const hasSameId = (first, second) => first.id === second.id;
 
 const RECORD_TYPES = {
   band: {
     findCandidates: async (bands) => [
-      ...(await findBandsById(getIds(bands))),
+      ...(await findBandsById(map(bands, 'id'))),
       ...(await findBandsByName(bands.map((band) => band.name))),
     ],
     isSameRecord: (first, second) =>
@@ -35,13 +34,13 @@ const RECORD_TYPES = {
     writeRecords: writeBands,
   },
   video: {
-    findCandidates: (videos) => findVideosById(getIds(videos)),
+    findCandidates: (videos) => findVideosById(map(videos, 'id')),
     isSameRecord: hasSameId,
     writeRecords: writeVideos,
   },
   triviaQuestion: {
     findCandidates: async (questions) => [
-      ...(await findTriviaQuestionsById(getIds(questions))),
+      ...(await findTriviaQuestionsById(map(questions, 'id'))),
       ...(await findTriviaQuestionsByText(questions.map((question) => question.text))),
     ],
     isSameRecord: (first, second) =>
@@ -53,7 +52,7 @@ const RECORD_TYPES = {
 /** Stores the `records` that were never loaded and do not exist. Resolves to their number. */
 const loadRecords = async (recordType, records) => {
   const { findCandidates, isSameRecord, writeRecords } = RECORD_TYPES[recordType];
-  const loadedIds = await findLoadedRecordIds(recordType, getIds(records));
+  const loadedIds = await findLoadedRecordIds(recordType, map(records, 'id'));
   const pendingRecords = records.filter((record) => !loadedIds.has(record.id));
 
   let createdCount = 0;

@@ -2,11 +2,11 @@ const { DAY_MS } = require('@estruendo/common/durations');
 const { parseUploadedImageId } = require('@estruendo/common/imageUrls');
 const sortBy = require('lodash/sortBy');
 const take = require('lodash/take');
-const { commitBatch } = require('../models/database');
-const { listOwnedImages, writeImageDeletion } = require('../models/imageModel');
-const { ApiError } = require('../utils/ApiError');
-const { storeImage } = require('./images');
-const { consumeRateLimits } = require('./rateLimits');
+const { commitBatch } = require('../../models/database');
+const { listOwnedImages, writeImageDeletion } = require('../../models/imageModel');
+const { ApiError } = require('../../utils/ApiError');
+const { storeImage } = require('./imageStorage');
+const { consumeRateLimits } = require('../rateLimits');
 
 const MAX_STORED_AVATAR_COUNT = 5;
 const MAX_DAILY_UPLOADS_BY_PURPOSE = { avatar: 20, catalogue: 200 };

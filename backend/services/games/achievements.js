@@ -1,7 +1,7 @@
 const { calculateCurrentStreak } = require('@estruendo/common/trivia');
-const { createAchievement, listAchievements } = require('../models/achievementModel');
-const { findTriviaStats } = require('../models/triviaStatsModel');
-const { getLocalDate } = require('../utils/dates');
+const { createAchievement, listAchievements } = require('../../models/achievementModel');
+const { findTriviaStats } = require('../../models/triviaStatsModel');
+const { getLocalDate } = require('../../utils/dates');
 
 /**
  * Grants each of `kinds` at most once, and returns the Achievements that this call created.

@@ -1,8 +1,8 @@
 const { MAX_SETLIST_COUNT } = require('@estruendo/common/schemas/setlist');
 const isEqual = require('lodash/isEqual');
-const { findBand } = require('../models/bandModel');
-const { findSetlist, storeSetlist } = require('../models/setlistModel');
-const { ApiError, createNotFoundError } = require('../utils/ApiError');
+const { findBand } = require('../../models/bandModel');
+const { findSetlist, storeSetlist } = require('../../models/setlistModel');
+const { ApiError, createNotFoundError } = require('../../utils/ApiError');
 const { grantAchievements } = require('./achievements');
 
 /** Returns the catalogue's name for the band or, once it is deleted, its last known name. */

@@ -1,6 +1,6 @@
 const { randomUUID } = require('node:crypto');
 const { buildUploadedImageUrl } = require('@estruendo/common/imageUrls');
-const { saveImage } = require('../models/imageModel');
+const { saveImage } = require('../../models/imageModel');
 const { encodeImage } = require('./imageEncoding');
 
 const SIZE_BY_PURPOSE = {

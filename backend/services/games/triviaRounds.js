@@ -5,16 +5,16 @@ const {
   calculateTriviaScore,
 } = require('@estruendo/common/trivia');
 const union = require('lodash/union');
-const { runTransaction } = require('../models/database');
+const { runTransaction } = require('../../models/database');
 const {
   deleteTriviaRound,
   findOldestTriviaRound,
   findTriviaRound,
   writeTriviaRound,
-} = require('../models/triviaRoundModel');
-const { findTriviaStats, writeTriviaStats } = require('../models/triviaStatsModel');
-const { clampInstant } = require('../utils/clampInstant');
-const { getLocalDate } = require('../utils/dates');
+} = require('../../models/triviaRoundModel');
+const { findTriviaStats, writeTriviaStats } = require('../../models/triviaStatsModel');
+const { clampInstant } = require('../../utils/clampInstant');
+const { getLocalDate } = require('../../utils/dates');
 const { grantAchievements, summarizeTriviaStats } = require('./achievements');
 const { getAnswerKeys } = require('./triviaQuestions');
 

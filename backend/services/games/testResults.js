@@ -1,7 +1,7 @@
 const { MAX_TEST_RESULT_COUNT, calculateResultKey } = require('@estruendo/common/personalityTests');
-const { findTestResult, setTestResult } = require('../models/testResultModel');
-const { ApiError } = require('../utils/ApiError');
-const { clampInstant } = require('../utils/clampInstant');
+const { findTestResult, setTestResult } = require('../../models/testResultModel');
+const { ApiError } = require('../../utils/ApiError');
+const { clampInstant } = require('../../utils/clampInstant');
 
 /** Creates or replaces the TestResult with `input.id`. A replacement keeps its `createdAt`. */
 const storeTestResult = async (userId, input, now) => {

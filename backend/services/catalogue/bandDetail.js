@@ -1,8 +1,8 @@
-const { findBand } = require('../models/bandModel');
-const { listUpcomingEvents } = require('../models/eventModel');
-const { listNewsItems } = require('../models/newsModel');
-const { listReleaseAlerts } = require('../models/releaseAlertModel');
-const { listVideos } = require('../models/videoModel');
+const { findBand } = require('../../models/bandModel');
+const { listUpcomingEvents } = require('../../models/eventModel');
+const { listNewsItems } = require('../../models/newsModel');
+const { listReleaseAlerts } = require('../../models/releaseAlertModel');
+const { listVideos } = require('../../models/videoModel');
 
 const NEWS_ITEM_COUNT = 5;
 const RELEASE_COUNT = 5;

@@ -1,7 +1,7 @@
 // Completes an editor's input with the derived fields of a stored record.
 const { buildYouTubeThumbnailUrl } = require('@estruendo/common/youtube');
 const pick = require('lodash/pick');
-const { getUtcOffsetMinutes } = require('../utils/dates');
+const { getUtcOffsetMinutes } = require('../../utils/dates');
 
 const LINEUP_BAND_FIELDS = ['id', 'name', 'imageUrl', 'genres', 'city', 'country'];
 

@@ -2,9 +2,9 @@ const { buildPairId } = require('@estruendo/common/battle');
 const { GENRES } = require('@estruendo/common/genres');
 const shuffle = require('lodash/shuffle');
 const sortBy = require('lodash/sortBy');
-const { findBand, sampleBands } = require('../models/bandModel');
-const { findVoteCounts, findVotedPairIds } = require('../models/battleModel');
-const { createNotFoundError } = require('../utils/ApiError');
+const { sampleBands } = require('../../models/bandModel');
+const { findVoteCounts, findVotedPairIds } = require('../../models/battleModel');
+const { getBandsById } = require('../catalogue/bandLookup');
 
 // With more bands than genres, at least two bands of a full sample share a genre.
 const BAND_SAMPLE_SIZE = GENRES.length + 1;
@@ -45,10 +45,7 @@ const samplePairs = async (band) => {
  * `excludedPairIds`, is returned only if the sample has no other.
  */
 const drawBattle = async ({ bandId, excludedPairIds, userId, date }) => {
-  const band = bandId ? await findBand(bandId) : null;
-  if (bandId && !band) {
-    throw createNotFoundError('band', bandId);
-  }
+  const [band] = bandId ? await getBandsById([bandId]) : [null];
   const [pairs, votedPairIds] = await Promise.all([
     samplePairs(band),
     userId ? findVotedPairIds(userId, date) : [],

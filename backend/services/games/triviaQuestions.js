@@ -1,23 +1,22 @@
 const { ROUND_QUESTION_COUNT, TRIVIA_DIFFICULTIES } = require('@estruendo/common/trivia');
 const isEqual = require('lodash/isEqual');
+const map = require('lodash/map');
 const shuffle = require('lodash/shuffle');
 const sortBy = require('lodash/sortBy');
 const times = require('lodash/times');
 const uniqBy = require('lodash/uniqBy');
 const { DateTime } = require('luxon');
-const { createDailySet, findDailySets } = require('../models/dailyTriviaModel');
+const { createDailySet, findDailySets } = require('../../models/dailyTriviaModel');
 const {
   countActiveTriviaQuestions,
   findAnswerKeys,
   sampleActiveTriviaQuestions,
-} = require('../models/triviaQuestionModel');
-const { createFieldError } = require('../utils/ApiError');
+} = require('../../models/triviaQuestionModel');
+const { createFieldError } = require('../../utils/ApiError');
 
 // One sample always holds the same neighbouring questions, so a round is drawn from several.
 const SAMPLE_COUNT = 4;
 const RECENT_DAILY_SET_COUNT = 7;
-
-const getIds = (questions) => questions.map((question) => question.id);
 
 const getPrecedingDates = (date, count) =>
   times(count, (index) =>
@@ -44,7 +43,7 @@ const drawQuestions = async (recentIds = []) => {
 
 const drawDailySet = async (date) => {
   const recentSets = await findDailySets(getPrecedingDates(date, RECENT_DAILY_SET_COUNT));
-  const questions = await drawQuestions(getIds(recentSets.flat()));
+  const questions = await drawQuestions(map(recentSets.flat(), 'id'));
   if (questions.length === 0 || (await createDailySet(date, questions))) {
     return questions;
   }
@@ -71,7 +70,7 @@ const getDailyQuestions = async (date) => {
 const getAnswerKeys = async (questionIds, date) => {
   const dailySets = await findDailySets([date, ...getPrecedingDates(date, 1)]);
   const answerKeys =
-    dailySets.find((questions) => isEqual(getIds(questions), questionIds)) ??
+    dailySets.find((questions) => isEqual(map(questions, 'id'), questionIds)) ??
     (await findAnswerKeys(questionIds));
   return questionIds.map((questionId, index) => {
     const answerKey = answerKeys.find(({ id }) => id === questionId);
