@@ -39,7 +39,7 @@ module.exports = defineConfig([
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
-    files: ['frontend/test/**'],
+    files: ['frontend/test/**', 'benchmarks/app/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
 ]);
