@@ -4,11 +4,12 @@ import {
   ACHIEVEMENT_STREAK_LENGTH,
 } from '@estruendo/common/achievements';
 import { ROUND_QUESTION_COUNT } from '@estruendo/common/trivia';
-import { useCallback, useEffect, useState } from 'react';
-import { invalidateOperations } from '../services/queryClient';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { removeUnseenKind, setIsBannerPaused } from '../store/achievementsSlice';
 import { useFavourites } from './useFavourites';
 import { useProfile } from './useProfile';
-import { useServices } from './useServices';
 import { useTriviaStats } from './useTrivia';
 
 /** Returns `{ kind, earnedAt?, progress? }` for every kind. `progress` is `{ value, target }`. */
@@ -29,40 +30,22 @@ export const useAchievements = () => {
   }));
 };
 
-const addToCachedProfile = (queryClient, achievements) => {
-  const isOther = ({ kind }) => !achievements.some((achievement) => achievement.kind === kind);
-  queryClient.setQueriesData(
-    { queryKey: ['getProfile'] },
-    (profile) =>
-      profile && {
-        ...profile,
-        achievements: [...profile.achievements.filter(isOther), ...achievements],
-      },
-  );
-  // A response already on its way may predate the achievements.
-  invalidateOperations(queryClient, ['getProfile']);
+/** Marks the achievement `kind` as seen once the caller has been mounted for `delayMs`. */
+export const useMarkAchievementSeen = (kind, delayMs) => {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    const timeoutId = setTimeout(() => dispatch(removeUnseenKind(kind)), delayMs);
+    return () => clearTimeout(timeoutId);
+  }, [dispatch, kind, delayMs]);
 };
 
-/** Collects the achievements that queued writes earn. `kind` is the oldest not yet dismissed. */
-export const useNewAchievement = () => {
-  const { queryClient, subscribeToWrites } = useServices();
-  const [kinds, setKinds] = useState([]);
-
-  useEffect(
-    () =>
-      subscribeToWrites(({ result }) => {
-        // A newer backend may grant a kind that this version does not know.
-        const achievements = (result?.newAchievements ?? []).filter(({ kind }) =>
-          ACHIEVEMENT_KINDS.includes(kind),
-        );
-        if (achievements.length > 0) {
-          addToCachedProfile(queryClient, achievements);
-          setKinds((current) => [...current, ...achievements.map(({ kind }) => kind)]);
-        }
-      }),
-    [queryClient, subscribeToWrites],
+/** Defers achievement banners while the caller's screen is focused. */
+export const usePauseAchievementBanner = () => {
+  const dispatch = useDispatch();
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(setIsBannerPaused(true));
+      return () => dispatch(setIsBannerPaused(false));
+    }, [dispatch]),
   );
-
-  const dismissAchievement = useCallback(() => setKinds((current) => current.slice(1)), []);
-  return { kind: kinds[0], dismissAchievement };
 };

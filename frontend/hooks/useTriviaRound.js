@@ -6,8 +6,8 @@ import { useAdapters } from './useServices';
 import { useSubmitWrite } from './useSubmitWrite';
 import { useWriteOutcome } from './useWriteOutcome';
 
-/** Plays `questions` once. A member's round is saved with its last answer. */
-export const useTriviaRound = (questions, timeLimitMs) => {
+/** Plays `questions` once. The last answer saves a member's round and calls `onFinish`. */
+export const useTriviaRound = ({ questions, timeLimitMs, onFinish }) => {
   const { t } = useTranslation();
   const { device } = useAdapters();
   const isMember = useAccountId() !== null;
@@ -20,10 +20,15 @@ export const useTriviaRound = (questions, timeLimitMs) => {
 
   const saveRound = () => submitWrite(buildRoundWrite(round), t('trivia.signInReason'));
 
-  const saveMemberRound = useEffectEvent(() => isMember && saveRound());
+  const finishRound = useEffectEvent(() => {
+    if (isMember) {
+      saveRound();
+    }
+    onFinish();
+  });
   useEffect(() => {
     if (round.finishedAt) {
-      saveMemberRound();
+      finishRound();
     }
   }, [round.finishedAt]);
 

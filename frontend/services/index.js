@@ -5,6 +5,7 @@ import { selectAccountId } from '../store/sessionSlice';
 import { createStore } from '../store';
 import { showToast } from '../store/toastsSlice';
 import { getRefusedWriteMessage } from '../utils/errorMessages';
+import { recordAchievements } from './achievements';
 import { createApiClient } from './apiClient';
 import { watchConnectivity } from './connectivity';
 import { createNotificationService } from './notifications';
@@ -44,6 +45,7 @@ export const createServices = ({ config, adapters }) => {
     device,
     onSuccess: (write, result) => {
       commitWrite(queryClient, write, result);
+      recordAchievements({ store, queryClient }, result);
       writeListeners.forEach((listener) => listener({ write, result }));
       // The write stays queued until the stored cache shows it.
       return offlineCache.flush();

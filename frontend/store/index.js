@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { achievementsSlice } from './achievementsSlice';
 import { pendingWritesSlice } from './pendingWritesSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
@@ -6,5 +7,11 @@ import { toastsSlice } from './toastsSlice';
 
 export const createStore = () =>
   configureStore({
-    reducer: combineSlices(sessionSlice, preferencesSlice, pendingWritesSlice, toastsSlice),
+    reducer: combineSlices(
+      sessionSlice,
+      preferencesSlice,
+      pendingWritesSlice,
+      toastsSlice,
+      achievementsSlice,
+    ),
   });

@@ -1,9 +1,7 @@
-import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { useNewAchievement } from '../../hooks/useAchievements';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { selectBannerKind } from '../../store/achievementsSlice';
 import { selectVisibleToast } from '../../store/toastsSlice';
 import { SCREEN_PADDING, SPACING, createUseStyles } from '../../theme';
 import FadeIn from '../ui/FadeIn';
@@ -11,35 +9,24 @@ import NewAchievementCard from './NewAchievementCard';
 
 const BANNER_DURATION_MS = 4000;
 
-const AchievementBanner = ({ kind, onDismiss }) => {
-  const { t } = useTranslation();
+const AchievementAnnouncer = () => {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  useAnnouncement(t('achievements.announcement', { title: t(`achievements.kinds.${kind}.title`) }));
-
-  useEffect(() => {
-    const timeoutId = setTimeout(onDismiss, BANNER_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [onDismiss]);
-
-  return (
-    <FadeIn accessible role="alert" style={[styles.banner, { top: top + SPACING.sm }]}>
-      <NewAchievementCard kind={kind} style={styles.card} />
-    </FadeIn>
-  );
-};
-
-const AchievementAnnouncer = () => {
-  const { kind, dismissAchievement } = useNewAchievement();
+  const kind = useSelector(selectBannerKind);
   const hasToast = useSelector((state) => Boolean(selectVisibleToast(state)));
   const [visibleKind, setVisibleKind] = useState();
   // A toast has the same position, so the banner waits for it. A later toast does not restart it.
   if (kind !== visibleKind && !hasToast) {
     setVisibleKind(kind);
   }
-  return kind && kind === visibleKind ? (
-    <AchievementBanner key={kind} kind={kind} onDismiss={dismissAchievement} />
-  ) : null;
+  if (!kind || kind !== visibleKind) {
+    return null;
+  }
+  return (
+    <FadeIn key={kind} accessible role="alert" style={[styles.banner, { top: top + SPACING.sm }]}>
+      <NewAchievementCard kind={kind} seenDelayMs={BANNER_DURATION_MS} style={styles.card} />
+    </FadeIn>
+  );
 };
 
 const useStyles = createUseStyles((colors) => ({

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAccountId } from '../../hooks/useAccountId';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { getNewAchievements } from '../../utils/achievements';
 import NewAchievementCard from '../achievements/NewAchievementCard';
 import Notice from '../ui/Notice';
 
@@ -31,7 +32,8 @@ const RoundSaveStatus = ({ outcome: { result, error }, onSave }) => {
       />
     );
   }
-  if (result.newAchievements.length === 0) {
+  const achievements = getNewAchievements(result);
+  if (achievements.length === 0) {
     return (
       <Notice
         icon="flame"
@@ -42,7 +44,7 @@ const RoundSaveStatus = ({ outcome: { result, error }, onSave }) => {
       />
     );
   }
-  return result.newAchievements.map(({ kind }) => <NewAchievementCard key={kind} kind={kind} />);
+  return achievements.map(({ kind }) => <NewAchievementCard key={kind} kind={kind} />);
 };
 
 export default RoundSaveStatus;

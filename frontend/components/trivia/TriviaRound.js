@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { usePauseAchievementBanner } from '../../hooks/useAchievements';
 import { useTriviaRound } from '../../hooks/useTriviaRound';
 import { getAnswerOutcomes } from '../../utils/triviaRound';
 import DiscardChangesGuard from '../form/DiscardChangesGuard';
@@ -9,13 +10,16 @@ import RoundSaveStatus from './RoundSaveStatus';
 import TriviaQuestion from './TriviaQuestion';
 import TriviaSummary from './TriviaSummary';
 
-const TriviaRound = ({ questionSet, timeLimitMs, onPlayAgain }) => {
+const TriviaRound = ({ questionSet, timeLimitMs, onFinish, onPlayAgain }) => {
   const { t } = useTranslation();
-  const { round, saveOutcome, answerQuestion, advanceQuestion, saveRound } = useTriviaRound(
-    questionSet.questions,
+  const { round, saveOutcome, answerQuestion, advanceQuestion, saveRound } = useTriviaRound({
+    questions: questionSet.questions,
     timeLimitMs,
-  );
+    onFinish,
+  });
   const { questions, questionIndex } = round;
+  // The summary shows the round's achievements itself.
+  usePauseAchievementBanner();
 
   if (questionIndex === questions.length) {
     return (

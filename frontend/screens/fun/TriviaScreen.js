@@ -25,8 +25,10 @@ const TriviaScreen = ({ navigation, route }) => {
   // A copy, so that neither a refetch nor midnight changes the round in progress.
   const [questionSet, setQuestionSet] = useState(null);
 
+  // A notification does not reopen the current route, so a summary needs different parameters.
+  const markRouteFinished = () => navigation.setParams({ isFinished: true });
   const playAgain = () => {
-    navigation.setParams({ mode: 'random' });
+    navigation.replaceParams({ mode: 'random' });
     setQuestionSet(null);
   };
   const otherModeAction = {
@@ -37,7 +39,12 @@ const TriviaScreen = ({ navigation, route }) => {
 
   if (questionSet) {
     return (
-      <TriviaRound questionSet={questionSet} timeLimitMs={timeLimitMs} onPlayAgain={playAgain} />
+      <TriviaRound
+        questionSet={questionSet}
+        timeLimitMs={timeLimitMs}
+        onFinish={markRouteFinished}
+        onPlayAgain={playAgain}
+      />
     );
   }
   if (query.isPlayable) {

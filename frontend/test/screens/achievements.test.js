@@ -1,16 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import App from '../../App';
 import { neverRespond } from '../support/fakeBackend';
-import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { playToLastAnswer, buildTestQuestions } from '../support/gameSupport';
+import { advanceTime, pressControl, renderApp, settleApp } from '../support/renderApp';
 import {
   TEST_ACCOUNT_ID,
   buildPage,
   buildTestEvent,
   buildTestProfile,
 } from '../support/testRecords';
+import { startTestServices } from '../support/testServices';
 
 const buildAchievement = (kind) => ({ id: kind, kind, earnedAt: '2027-01-08T18:00:00.000Z' });
 
-const earnByFavourite = async (kinds) => {
+const findAnnouncement = () => screen.queryByText(/^Nuevo logro/, { includeHiddenElements: true });
+
+const earnAchievements = async (kinds) => {
   const app = await renderApp({
     path: 'agenda',
     accountId: TEST_ACCOUNT_ID,
@@ -24,6 +29,19 @@ const earnByFavourite = async (kinds) => {
   return app;
 };
 
+const earnTriviaAchievement = async () => {
+  await renderApp({
+    path: 'trivia/random',
+    accountId: TEST_ACCOUNT_ID,
+    responses: {
+      getTriviaQuestions: { questions: buildTestQuestions() },
+      submitTriviaRound: { newAchievements: [buildAchievement('triviaPerfect')] },
+    },
+  });
+  await pressControl('Empezar');
+  await playToLastAnswer();
+};
+
 const renderProfile = (fields) =>
   renderApp({
     path: 'profile',
@@ -32,19 +50,72 @@ const renderProfile = (fields) =>
   });
 
 test("a write's new achievements are announced in order, once each", async () => {
-  await earnByFavourite(['tenFavourites', 'battleVoter']);
-  const findBanner = () => screen.queryByText(/^Nuevo logro/, { includeHiddenElements: true });
-  expect(findBanner()).toHaveTextContent('Nuevo logro: Corazón de metal');
+  await earnAchievements(['tenFavourites', 'battleVoter']);
+  expect(findAnnouncement()).toHaveTextContent('Nuevo logro: Corazón de metal');
 
   await advanceTime(4000);
-  expect(findBanner()).toHaveTextContent('Nuevo logro: Voz y voto');
+  expect(findAnnouncement()).toHaveTextContent('Nuevo logro: Voz y voto');
 
   await advanceTime(4000);
-  expect(findBanner()).toBeNull();
+  expect(findAnnouncement()).toBeNull();
+});
+
+test('an achievement of an unknown kind is not announced', async () => {
+  await earnAchievements(['unknownKind']);
+
+  expect(findAnnouncement()).toBeNull();
+});
+
+test('an achievement earned before the first render is announced', async () => {
+  const { services } = await startTestServices({
+    accountId: TEST_ACCOUNT_ID,
+    responses: { voteBattle: { newAchievements: [buildAchievement('battleVoter')] } },
+  });
+  services.writeQueue.enqueue({ operation: 'voteBattle', input: { id: 'vote' } });
+  await settleApp();
+
+  render(<App services={services} />);
+  await settleApp();
+
+  expect(findAnnouncement()).toHaveTextContent('Nuevo logro: Voz y voto');
+});
+
+test("sign-out discards the account's announcements", async () => {
+  const { services } = await earnAchievements(['tenFavourites']);
+
+  await act(() => services.session.signOut());
+
+  expect(findAnnouncement()).toBeNull();
+});
+
+test("the trivia summary shows the round's achievement once", async () => {
+  await earnTriviaAchievement();
+
+  await pressControl('Ver resultado');
+
+  expect(screen.getAllByText(/^Nuevo logro/, { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test('an achievement seen on the trivia summary gets no banner afterwards', async () => {
+  await earnTriviaAchievement();
+  await pressControl('Ver resultado');
+
+  await pressControl('Jugar otra ronda');
+
+  expect(findAnnouncement()).toBeNull();
+});
+
+test('a round closed before its summary announces its achievement in a banner', async () => {
+  await earnTriviaAchievement();
+
+  await pressControl('Cerrar');
+  await advanceTime(1000);
+
+  expect(findAnnouncement()).toHaveTextContent('Nuevo logro: Oído absoluto');
 });
 
 test('a new achievement reaches the stored profile without a getProfile response', async () => {
-  const app = await earnByFavourite(['tenFavourites']);
+  const app = await earnAchievements(['tenFavourites']);
 
   await app.restart('profile');
 

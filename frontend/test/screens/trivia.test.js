@@ -194,6 +194,19 @@ test('"Compartir logro" shares the score', async () => {
   ]);
 });
 
+test("a tap on the reminder opens the new daily set over yesterday's summary", async () => {
+  const app = await startRound();
+  await answerEveryQuestion();
+  app.backend.responses.getTriviaQuestions = { ...dailySet, date: '2027-01-09' };
+  await resumeAppAt(app, Date.now() + DAY_MS);
+
+  const route = { name: 'Trivia', params: { mode: 'daily' } };
+  act(() => app.adapters.pushGateway.emitTap({ data: { route } }));
+  await settleApp();
+
+  expect(screen.getByText('Trivia del 9 de enero')).toBeVisible();
+});
+
 test('the hub counts a queued round in the best score and the streak', async () => {
   const app = await startRound({
     responses: { getProfile: streakProfile, submitTriviaRound: neverRespond },

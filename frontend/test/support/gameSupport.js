@@ -24,12 +24,19 @@ export const buildTestBattle = (fields) => ({
   ...fields,
 });
 
-/** Answers a started round of buildTestQuestions correctly, up to its summary. */
-export const answerEveryQuestion = async () => {
-  for (let index = 0; index < 10; index += 1) {
+/** Answers a started round of buildTestQuestions correctly, up to its last feedback. */
+export const playToLastAnswer = async () => {
+  await pressControl('Zaragoza');
+  for (let index = 1; index < 10; index += 1) {
+    await pressControl('Siguiente');
     await pressControl('Zaragoza');
-    await pressControl(/^(Siguiente|Ver resultado)$/);
   }
+};
+
+/** As playToLastAnswer, then opens the summary. */
+export const answerEveryQuestion = async () => {
+  await playToLastAnswer();
+  await pressControl('Ver resultado');
 };
 
 export const completePersonalityTest = async (optionIndex) => {
