@@ -29,6 +29,7 @@ const Chat = () => {
   const { counter, error } = validateQuestion(text);
   const hasText = text.trim() !== '';
   const hasHistory = chat.exchanges.length > 0;
+  const hasPendingQuestions = chat.pendingQuestions.length > 0;
 
   const sendText = () => {
     if (error) {
@@ -43,9 +44,9 @@ const Chat = () => {
 
   const sendSuggestion = (question) => consent.runWithConsent(() => chat.sendQuestion(question));
 
-  const editPendingQuestion = () => {
-    setText(`${chat.pendingQuestion.text} ${text}`.trim());
-    chat.discardPendingQuestion();
+  const editQuestion = (question) => {
+    setText(`${question.text} ${text}`.trim());
+    chat.discardQuestion(question);
   };
 
   // At large text the status scrolls with the conversation, which would otherwise have no room.
@@ -63,14 +64,14 @@ const Chat = () => {
       <StackHeader title={t('assistant.title')}>
         <ClearChatButton
           isDisabled={!hasHistory || chat.isAwaitingAnswer}
-          onCleared={chat.discardPendingQuestion}
+          onCleared={chat.discardAllQuestions}
         />
       </StackHeader>
-      {hasHistory || chat.pendingQuestion ? (
+      {hasHistory || hasPendingQuestions ? (
         <ChatHistory
           chat={chat}
-          footer={isLargeText && !chat.pendingQuestion && status}
-          onEditQuestion={editPendingQuestion}
+          footer={isLargeText && !hasPendingQuestions && status}
+          onEditQuestion={editQuestion}
         />
       ) : (
         <ScrollContent gap="md">
@@ -88,7 +89,7 @@ const Chat = () => {
       </ChatComposer>
       <AiConsentSheet consent={consent} />
       <DiscardChangesGuard
-        hasChanges={hasText || Boolean(chat.pendingQuestion?.error)}
+        hasChanges={hasText || chat.pendingQuestions.some((question) => question.error)}
         title={t('assistant.discardTitle')}
         message={t('assistant.discardMessage')}
         cancelTitle={t('assistant.stay')}

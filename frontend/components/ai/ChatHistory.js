@@ -29,7 +29,7 @@ const ChatHistory = ({ chat, footer, onEditQuestion }) => {
   const { isLargeText } = useTheme();
   const today = useToday();
   const listRef = useRef(null);
-  const { query, exchanges, pendingQuestion, isAwaitingAnswer } = chat;
+  const { query, exchanges, pendingQuestions, isAwaitingAnswer } = chat;
 
   useEffect(() => {
     if (isAwaitingAnswer) {
@@ -52,18 +52,20 @@ const ChatHistory = ({ chat, footer, onEditQuestion }) => {
       )}
       ListHeaderComponent={
         <View style={styles.exchange}>
-          {pendingQuestion ? (
-            <>
-              <DaySeparator date={today} previousDate={exchanges[0]?.date} today={today} />
-              <PendingQuestion
-                {...pendingQuestion}
-                onEdit={onEditQuestion}
-                onRetry={() => chat.sendQuestion(pendingQuestion.text)}
-              />
-            </>
+          {pendingQuestions.length > 0 ? (
+            <DaySeparator date={today} previousDate={exchanges[0]?.date} today={today} />
           ) : (
             !isLargeText && <AiDisclaimer />
           )}
+          {pendingQuestions.map((question) => (
+            <PendingQuestion
+              key={question.id}
+              question={question}
+              canRetry={!isAwaitingAnswer}
+              onEdit={() => onEditQuestion(question)}
+              onRetry={() => chat.sendQuestion(question.text)}
+            />
+          ))}
           <ConnectionNotice message={t('ai.offline')} />
           {footer}
         </View>

@@ -8,7 +8,7 @@ import { QuestionBubble } from './ChatBubble';
 import TypingIndicator from './TypingIndicator';
 
 /** A question whose answer is on its way or, with `error`, has failed. */
-const PendingQuestion = ({ text, error, onEdit, onRetry }) => {
+const PendingQuestion = ({ question: { text, error }, canRetry, onEdit, onRetry }) => {
   const { t } = useTranslation();
   return (
     <>
@@ -23,6 +23,7 @@ const PendingQuestion = ({ text, error, onEdit, onRetry }) => {
               variant="subtle"
               icon="refresh"
               title={t('actions.retry')}
+              isDisabled={!canRetry}
               onPress={onRetry}
             />
           )}

@@ -17,8 +17,10 @@ const ReportSheet = ({ responseId, onClose }) => {
   const { showSuccess } = useToast();
   const { mutate, isPending, error } = useApiMutation('reportAiResponse');
   const [reason, setReason] = useState(null);
+  const errorMessage =
+    error && (error.code === 'notFound' ? t('ai.report.expired') : getErrorMessage(error));
 
-  const onSuccess = () => {
+  const handleSuccess = () => {
     onClose();
     showSuccess(t('ai.report.success'));
   };
@@ -36,11 +38,11 @@ const ReportSheet = ({ responseId, onClose }) => {
           />
         ))}
       </View>
-      <ErrorNotice message={error && getErrorMessage(error)} />
+      <ErrorNotice message={errorMessage} />
       <Button
         title={t('ai.report.send')}
         isLoading={isPending}
-        onPress={() => mutate({ id: responseId, reason }, { onSuccess })}
+        onPress={() => mutate({ id: responseId, reason }, { onSuccess: handleSuccess })}
       />
     </Sheet>
   );

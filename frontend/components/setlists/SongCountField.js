@@ -11,7 +11,7 @@ const SongCountField = ({ value, error, onChange }) => {
   const { t } = useTranslation();
   const label = t('setlistGenerator.songCount');
   const songCount = parseInt(value, 10) || 0;
-  const changeBy = (step) =>
+  const changeSongCount = (step) =>
     onChange(`${Math.min(Math.max(songCount + step, MIN_SONG_COUNT), MAX_SONG_COUNT)}`);
 
   return (
@@ -25,7 +25,7 @@ const SongCountField = ({ value, error, onChange }) => {
           icon="remove"
           label={t('setlistGenerator.decrease')}
           isDisabled={songCount <= MIN_SONG_COUNT}
-          onPress={() => changeBy(-1)}
+          onPress={() => changeSongCount(-1)}
         />
         <AppTextInput
           label={label}
@@ -39,7 +39,7 @@ const SongCountField = ({ value, error, onChange }) => {
           icon="add"
           label={t('setlistGenerator.increase')}
           isDisabled={songCount >= MAX_SONG_COUNT}
-          onPress={() => changeBy(1)}
+          onPress={() => changeSongCount(1)}
         />
       </FieldFrame>
     </Field>

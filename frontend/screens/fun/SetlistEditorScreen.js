@@ -16,7 +16,7 @@ import StackHeader from '../../components/ui/StackHeader';
 import { useSetlistEditor } from '../../hooks/useSetlistEditor';
 import { SCREEN_PADDING, SPACING, useTheme } from '../../theme';
 
-/** Edits `params.setlist`. One that was just generated also has its `params.responseId`. */
+/** Edits `params.setlist`, whose id is also that of the AI response that generated it. */
 const SetlistEditorScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
@@ -60,7 +60,7 @@ const SetlistEditorScreen = ({ route: { params } }) => {
           <>
             <AddSongButton draft={draft} />
             {isLargeText && saveBar}
-            {params.responseId && <AiDisclaimer responseId={params.responseId} />}
+            <AiDisclaimer responseId={params.setlist.id} />
             {isStored && (
               <DeleteSetlistButton title={draft.setlist.title} onDelete={deleteSetlist} />
             )}

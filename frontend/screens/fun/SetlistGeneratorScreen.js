@@ -22,7 +22,7 @@ const SetlistGeneratorScreen = ({ navigation }) => {
       songCount: Number(songCount),
       mood,
     }),
-    onResponse: (setlist) => navigation.push('SetlistEditor', { setlist, responseId: setlist.id }),
+    onResponse: (setlist) => navigation.push('SetlistEditor', { setlist }),
   });
   const selectedMood = useWatch({ control: form.control, name: 'mood' });
 

@@ -39,7 +39,7 @@ const sendQuestion = async (text) => {
   await pressControl('Enviar pregunta');
 };
 
-const renderAndAsk = async (generateAiResponse) => {
+const renderSentQuestion = async (generateAiResponse) => {
   const app = await renderAssistant({ generateAiResponse });
   await sendQuestion('Algo lento');
   await pressControl('Aceptar y continuar');
@@ -64,7 +64,7 @@ test('declining the consent sends nothing and keeps the text', async () => {
 });
 
 test('a question shows at once, with the typing indicator', async () => {
-  await renderAndAsk(neverRespond);
+  await renderSentQuestion(neverRespond);
 
   expect(screen.getByText('Algo lento')).toBeVisible();
   expect(screen.getByText('Pensando…')).toBeVisible();
@@ -81,7 +81,7 @@ test('a suggested question gets an answer and lowers the message count', async (
 });
 
 test('an answer is readable after an offline restart', async () => {
-  const app = await renderAndAsk(answerQuestion);
+  const app = await renderSentQuestion(answerQuestion);
   app.backend.isReachable = false;
 
   await app.restart();
@@ -115,7 +115,7 @@ test.each([
   ['a server error', refuseWith(500, 'internal')],
   ['a timeout', () => Promise.reject(new Error('timeout of 20000ms exceeded'))],
 ])('%s shows the failure message, and a retry sends the same request', async (_, failRequest) => {
-  const { backend } = await renderAndAsk(failRequest);
+  const { backend } = await renderSentQuestion(failRequest);
   expect(screen.getByText(FAILURE_MESSAGE)).toBeVisible();
   backend.responses.generateAiResponse = neverRespond;
 
@@ -127,7 +127,7 @@ test.each([
 });
 
 test('a failed question that is edited gets a new id', async () => {
-  const { backend } = await renderAndAsk(refuseWith(502, 'aiFailed'));
+  const { backend } = await renderSentQuestion(refuseWith(502, 'aiFailed'));
 
   await pressControl('Editar');
   expect(screen.getByLabelText(INPUT_LABEL)).toHaveDisplayValue('Algo lento');
@@ -138,8 +138,39 @@ test('a failed question that is edited gets a new id', async () => {
   expect(secondRequest.id).not.toBe(firstRequest.id);
 });
 
+const sendQuestionAfterFailure = async (generateAiResponse) => {
+  const app = await renderSentQuestion(refuseWith(502, 'aiFailed'));
+  app.backend.responses.generateAiResponse = generateAiResponse;
+  await sendQuestion('Algo rápido');
+  return app;
+};
+
+test('a failed question stays in the conversation after another is answered', async () => {
+  await sendQuestionAfterFailure(answerQuestion);
+
+  expect(screen.getByText('Prueba con Ánima.')).toBeVisible();
+  expect(screen.getByText('Algo lento')).toBeVisible();
+  expect(screen.getByText(FAILURE_MESSAGE)).toBeVisible();
+});
+
+test('the retry of an earlier failed question sends its original request', async () => {
+  const { backend } = await sendQuestionAfterFailure(answerQuestion);
+
+  await pressControl('Reintentar');
+
+  const [firstRequest, , thirdRequest] = backend.getInputs('generateAiResponse');
+  expect(thirdRequest).toEqual(firstRequest);
+  expect(screen.queryByText(FAILURE_MESSAGE)).toBeNull();
+});
+
+test('a failed question cannot be retried while another awaits its answer', async () => {
+  await sendQuestionAfterFailure(neverRespond);
+
+  expect(screen.getByRole('button', { name: 'Reintentar' })).toBeDisabled();
+});
+
 test('an answered question that is asked again gets a second answer', async () => {
-  await renderAndAsk(answerQuestion);
+  await renderSentQuestion(answerQuestion);
 
   await sendQuestion('Algo lento');
 

@@ -167,6 +167,26 @@ test('a deletion closes the editor without asking about changes', async () => {
   expect(backend.getInputs('deleteSetlist')).toEqual([{ id: 'noche-perfecta' }]);
 });
 
+const reportSavedSetlist = async (reportAiResponse) => {
+  const app = await renderEditor();
+  app.backend.responses.reportAiResponse = reportAiResponse;
+  await pressControl('Reportar respuesta');
+  await pressControl('Enviar reporte');
+  return app;
+};
+
+test('a saved setlist is reported by its id', async () => {
+  const { backend } = await reportSavedSetlist({ id: 'noche-perfecta' });
+
+  expect(backend.getInputs('reportAiResponse')).toEqual([{ id: 'noche-perfecta', reason: null }]);
+});
+
+test('the report of an expired answer says why it failed', async () => {
+  await reportSavedSetlist(refuseWith(404, 'notFound'));
+
+  expect(screen.getByText(/^Ya no conservamos la respuesta original/)).toBeVisible();
+});
+
 test('leaving an unsaved draft asks first', async () => {
   await renderDraft();
 
