@@ -6,7 +6,9 @@ const min = require('lodash/min');
 const { getCollection, readDocumentsById, readQuery, splitDisjunctions } = require('./database');
 
 // Must exceed MAX_DISJUNCTION_COUNT, the most rows that one member can have in one query.
-const ROWS_PER_QUERY = 1000;
+const MIN_ROWS_PER_QUERY = 1000;
+// The queries share this limit, because their rows are in memory at the same time.
+const ROWS_PER_MERGE = 50_000;
 const RECIPIENTS_PER_PAGE = 250;
 
 /** Returns queries that are all ordered by user id. */
@@ -27,9 +29,9 @@ const buildQueries = ({ targetKeys, cities }) => [
   ),
 ];
 
-const readRows = async (query, lastUserId) => {
+const readRows = async (query, lastUserId, rowLimit) => {
   const remainingQuery = lastUserId ? query.startAfter(lastUserId) : query;
-  const documents = await readQuery(remainingQuery.limit(ROWS_PER_QUERY));
+  const documents = await readQuery(remainingQuery.limit(rowLimit));
   return documents.map(({ id, userId = id, targetKey }) => ({ userId, targetKey }));
 };
 
@@ -37,9 +39,9 @@ const readRows = async (query, lastUserId) => {
  * Merges the next rows of `queries`. A query that reached its limit may have more rows for its last
  * member, so the result stops before the lowest such id, and each member in it has all their rows.
  */
-const readMergedRows = async (queries, lastUserId) => {
-  const results = await Promise.all(queries.map((query) => readRows(query, lastUserId)));
-  const fullResults = results.filter((rows) => rows.length === ROWS_PER_QUERY);
+const readMergedRows = async (queries, lastUserId, rowLimit) => {
+  const results = await Promise.all(queries.map((query) => readRows(query, lastUserId, rowLimit)));
+  const fullResults = results.filter((rows) => rows.length === rowLimit);
   const endUserId = min(fullResults.map((rows) => rows.at(-1).userId));
   const completeRows = results.flat().filter(({ userId }) => !endUserId || userId < endUserId);
   return { rowsByUserId: groupBy(completeRows, 'userId'), hasMoreRows: Boolean(endUserId) };
@@ -49,12 +51,13 @@ const readMergedRows = async (queries, lastUserId) => {
  * Yields pages of `{ user, targetKeys }`, in user id order after `startAfterUserId`, for the members
  * who have a favourite in `audience.targetKeys` or city alerts for one of `audience.cities`.
  */
-async function* readRecipientPages(audience, startAfterUserId) {
+async function* readRecipientPages(audience, startAfterUserId, rowsPerMerge = ROWS_PER_MERGE) {
   const queries = buildQueries(audience);
+  const rowLimit = Math.max(MIN_ROWS_PER_QUERY, Math.floor(rowsPerMerge / queries.length));
   let lastUserId = startAfterUserId;
   let isFinished = false;
   while (!isFinished) {
-    const { rowsByUserId, hasMoreRows } = await readMergedRows(queries, lastUserId);
+    const { rowsByUserId, hasMoreRows } = await readMergedRows(queries, lastUserId, rowLimit);
     for (const userIds of chunk(Object.keys(rowsByUserId).sort(), RECIPIENTS_PER_PAGE)) {
       const users = await readDocumentsById(getCollection('users'), userIds);
       const recipients = users.map((user) => ({

@@ -5,6 +5,7 @@ const times = require('lodash/times');
 const { createInboxPushGateway } = require('../../adapters/inboxPushGateway');
 const { sendNotifications } = require('../../jobs/sendNotifications');
 const { getCollection, readQuery } = require('../../models/database');
+const { readRecipientPages } = require('../../models/recipientModel');
 const { eventType } = require('../../services/editor/eventType');
 const { createRecords } = require('../../services/editor/recordWrites');
 const { setUpEditorApi } = require('../editor/editorApi');
@@ -79,7 +80,7 @@ test('a trigger that fails halfway resumes at its page and notifies each member 
   assert.deepEqual(await listNotifiedUserIds(), userIds);
 });
 
-test("a member's favourites are merged across queries and across a query's limit", async (context) => {
+test("a member's favourites are merged across queries", async (context) => {
   const bands = await createTestBands(times(35, (index) => ({ name: `Banda ${index}` })));
   const bandIds = bands.map((band) => band.id);
   const userIds = await createFans(40, bandIds);
@@ -93,6 +94,22 @@ test("a member's favourites are merged across queries and across a query's limit
       userId,
       payload.favouriteBands.count,
     ]),
+    userIds.map((userId) => [userId, 35]),
+  );
+});
+
+test("readRecipientPages merges a member's favourites across a query's limit", async () => {
+  const bandIds = times(35, (index) => `band-${index}`);
+  const userIds = await createFans(40, bandIds);
+  const audience = { targetKeys: bandIds.map((id) => `band_${id}`), cities: [] };
+
+  const recipients = [];
+  for await (const page of readRecipientPages(audience, null, 2000)) {
+    recipients.push(...page.recipients);
+  }
+
+  assert.deepEqual(
+    recipients.map(({ user, targetKeys }) => [user.id, targetKeys.size]),
     userIds.map((userId) => [userId, 35]),
   );
 });
