@@ -31,16 +31,30 @@ test('5 concurrent identical toggles store one favourite', async () => {
   assert.deepEqual(await member.call('listFavourites'), { bands: [band], events: [] });
 });
 
-test('removing a favourite twice succeeds and keeps an event with the same id', async () => {
+test('removing a favourite twice succeeds', async () => {
+  const band = await createTestBand();
+  const member = await signInWithFavourites(api, { bands: [band] });
+  await toggleBand(member, band, false);
+
+  assert.equal(formatOutcome(await toggleBand(member, band, false)), '200');
+});
+
+test('removing a favourite band keeps a favourite event with the same id', async () => {
   const band = await createTestBand({ id: 'shared-id' });
   const event = await createTestEvent({ id: 'shared-id' });
   const member = await signInWithFavourites(api, { bands: [band], events: [event] });
 
   await toggleBand(member, band, false);
 
-  assert.equal(formatOutcome(await toggleBand(member, band, false)), '200');
   const { bands, events } = await member.call('listFavourites');
   assert.deepEqual([bands.length, events.length], [0, 1]);
+});
+
+test('toggleFavourite accepts a favourite as it was returned', async () => {
+  const member = await api.signInAsMember();
+  const { body: favourite } = await toggleBand(member, await createTestBand());
+
+  assert.deepEqual(await member.call('toggleFavourite', favourite), favourite);
 });
 
 for (const targetType of ['band', 'event']) {

@@ -38,10 +38,17 @@ test('getAccountDeletionPage has the steps and the escaped contact address', asy
   assert.match(html, /href="mailto:rock&amp;roll@example.com"/);
 });
 
-test('the language parameter overrides Accept-Language, and other parameters are ignored', async () => {
-  const html = await fetchPage('getAccountDeletionPage?language=en&utm_source=store');
+test('the language parameter overrides Accept-Language', async () => {
+  const html = await fetchPage('getAccountDeletionPage?language=en');
 
   assert.match(html, /<h1>Delete your account<\/h1>/);
+});
+
+test('getPrivacyPage ignores an unknown parameter', async () => {
+  assert.equal(
+    await fetchPage('getPrivacyPage?utm_source=store'),
+    await fetchPage('getPrivacyPage'),
+  );
 });
 
 test('getPrivacyPage returns 400 for an unsupported language', async () => {

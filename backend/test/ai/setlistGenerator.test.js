@@ -1,6 +1,5 @@
 const assert = require('node:assert/strict');
 const { test } = require('node:test');
-const pick = require('lodash/pick');
 const times = require('lodash/times');
 const { generateResponse, requestOutcome, setUpAiTestApi } = require('./aiTestApi');
 
@@ -49,15 +48,12 @@ for (const [description, title, expectedTitle] of [
   ['no title', undefined, 'Yunque Negro'],
   ['a title of 61 characters', 'a'.repeat(61), `${'a'.repeat(59)}…`],
 ]) {
-  test(`a setlist generated with ${description} can be saved`, async () => {
+  test(`a setlist generated with ${description} can be saved as it was returned`, async () => {
     const member = await api.signInAsMember();
     api.dependencies.aiClient.setOutput({ title, songs: buildSongs(12) });
     const draft = await generateResponse(member, 'setlist');
 
-    const setlist = await member.call(
-      'saveSetlist',
-      pick(draft, 'id', 'bandId', 'title', 'mood', 'songs'),
-    );
+    const setlist = await member.call('saveSetlist', draft);
 
     assert.equal(setlist.title, expectedTitle);
   });

@@ -47,10 +47,18 @@ test('findFieldErrors reports the limit that a value exceeds', () => {
   assert.equal(findFieldErrors(SCHEMA, { title: 'abcdef' }).title.limit, 5);
 });
 
-test('findFieldErrors trims text and sets absent nullable fields to null', () => {
+test('findFieldErrors trims text', () => {
   const input = { title: ' Sal ' };
 
   assert.equal(findFieldErrors(SCHEMA, input), null);
+  assert.equal(input.title, 'Sal');
+});
+
+test('findFieldErrors sets an absent nullable field to null', () => {
+  const input = { title: 'Sal' };
+
+  findFieldErrors(SCHEMA, input);
+
   assert.deepEqual(input, { title: 'Sal', country: null });
 });
 

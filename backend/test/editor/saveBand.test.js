@@ -12,7 +12,7 @@ const api = setUpEditorApi();
 const updateBand = (fields) => api.editor.call('saveBand', { ...api.band, ...fields });
 const getBand = () => api.guest.call('getBand', { id: api.band.id });
 
-test('saveBand accepts a namesake from another city', async () => {
+test('saveBand accepts the same name in another city', async () => {
   const band = await api.editor.call('saveBand', { ...BAND_INPUT, id: 'other', city: 'Vigo' });
 
   assert.equal(band.name, 'Yunque Negro');

@@ -1,6 +1,8 @@
 const assert = require('node:assert/strict');
-const { test } = require('node:test');
+const { before, mock, test } = require('node:test');
 const { isReadOperation } = require('@estruendo/common/operations');
+const { getAuth } = require('firebase-admin/auth');
+const memoize = require('lodash/memoize');
 const { ROUTES } = require('../../routes');
 const { createAllDependencies } = require('../accounts/populatedAccount');
 const { BAND_ID } = require('../ai/aiTestApi');
@@ -12,6 +14,11 @@ const { VALID_INPUTS } = require('./validInputs');
 const api = setUpTestApi(() => ({ ...createAllDependencies(), supportEmail: 'a@example.com' }));
 
 const MAX_REFUSAL_LENGTH = 8000;
+// These ignore unknown parameters.
+const HTML_OPERATIONS = ['getGoogleRedirect', 'getPrivacyPage', 'getAccountDeletionPage'];
+
+// One verification for each token saves thousands of requests to the Auth emulator.
+before(() => mock.method(getAuth(), 'verifyIdToken', memoize(getAuth().verifyIdToken)));
 
 const encodeUnsignedToken = (payload) =>
   ['{"alg":"none","typ":"JWT"}', payload]
@@ -77,26 +84,32 @@ const isApiRefusal = ({ status, text }) =>
   status < 500 && text.startsWith('{"error":{"code":') && text.length <= MAX_REFUSAL_LENGTH;
 
 for (const { route, buildInput, createFixture } of CASES) {
-  test(`${route.name} returns 200 or a short 4xx for each corrupted input and header`, async () => {
+  test(`${route.name} answers each corrupted request with a short 4xx, or 200 if it is valid`, async () => {
     let [client] = await Promise.all([signIn(route), createTestBand({ id: BAND_ID })]);
     const fixture = await createFixture?.(api, client);
     const requests = [
       { mutate: (input) => input },
       ...INVALID_HEADERS.map((headers) => ({ mutate: (input) => input, headers })),
-      ...buildMutations(buildInput(0, fixture)).map((mutate) => ({ mutate })),
+      ...buildMutations(buildInput(0, fixture)),
     ];
 
     const responses = [];
-    for (const [index, { mutate, headers }] of requests.entries()) {
+    for (const [index, { mutate, headers, isInvalid }] of requests.entries()) {
       const input = mutate(buildInput(index, fixture));
-      responses.push(await sendInput(route.name, client, input, headers));
-      if (route.name === 'deleteAccount' && responses.at(-1).status === 200) {
+      const response = await sendInput(route.name, client, input, headers);
+      responses.push({
+        ...response,
+        canSucceed: !isInvalid || HTML_OPERATIONS.includes(route.name),
+      });
+      if (route.name === 'deleteAccount' && response.status === 200) {
         client = await signIn(route);
       }
     }
 
     const failures = responses
-      .filter((response) => response.status !== 200 && !isApiRefusal(response))
+      .filter((response) =>
+        response.status === 200 ? !response.canSucceed : !isApiRefusal(response),
+      )
       .map(({ status, description }) => `${status} for ${description}`);
     assert.equal(responses[0].status, 200, `The valid input was refused: ${responses[0].text}`);
     assert.deepEqual(failures, []);

@@ -17,12 +17,15 @@ const RAW_JSON = {
   $negativeZero: '-0',
 };
 
-const WRONG_TYPES = [undefined, null, true, 7, 'text', ['a', 'b'], { toString: 1 }, '$deepObject'];
+const OBJECT = { toString: 1 };
+const HUGE_TEXT = 'a '.repeat(3500);
+const PATH_IDS = ['a/b', '../users'];
+const WRONG_TYPES = [undefined, null, true, 7, 'text', ['a', 'b'], OBJECT, '$deepObject'];
 const NUMBERS = [-2, 0.5, 2 ** 53, -1e308, '$infinity', '$negativeZero'];
-const ARRAYS = [[], Array(10_000).fill(0), times(3000, String), '$deepArray', '$deepTwins'];
-const IDS = ['a/b', '../users', '.', '__proto__', 'constructor', 'a'.repeat(128)];
+const HUGE_ARRAYS = [Array(10_000).fill(0), times(3000, String), '$deepArray', '$deepTwins'];
+const IDS = [...PATH_IDS, '.', '__proto__', 'constructor', 'a'.repeat(128)];
 // NFKD expands U+FDFA to 18 characters, and removes a lone combining accent.
-const TEXTS = ['', 'a\0b', 'a\ud83d', '\u0301', 'ﷺ'.repeat(60), '🤘'.repeat(30), 'a '.repeat(3500)];
+const TEXTS = ['', 'a\0b', 'a\ud83d', '\u0301', 'ﷺ'.repeat(60), '🤘'.repeat(30), HUGE_TEXT];
 const DATES = [
   '0000-01-01',
   '9999-12-31',
@@ -35,6 +38,8 @@ const DATES = [
   '+275760-09-13T00:00:00Z',
 ];
 const UNKNOWN_FIELDS = ['role', '__proto__', 'constructor', 'a.b/c', '', 'x'.repeat(5000)];
+// Some field accepts each of the other values.
+const ALWAYS_INVALID_VALUES = [OBJECT, HUGE_TEXT, ...PATH_IDS, ...HUGE_ARRAYS];
 
 const forgeCursors = (cursor) => {
   const values = JSON.parse(Buffer.from(cursor, 'base64url'));
@@ -47,7 +52,7 @@ const forgeCursors = (cursor) => {
 
 const selectValues = (path, validValue) => {
   if (Array.isArray(validValue)) {
-    return ARRAYS;
+    return [[], ...HUGE_ARRAYS];
   }
   if (['number', 'boolean'].includes(typeof validValue)) {
     return NUMBERS;
@@ -66,7 +71,16 @@ const listPaths = (input) =>
     Array.isArray(value) ? [field, `${field}.0`] : [field],
   );
 
-const replaceValue = (path, value) => (input) => set(cloneDeep(input), path, value);
+const replaceValue = (path, value) => ({
+  mutate: (input) => set(cloneDeep(input), path, value),
+  isInvalid: ALWAYS_INVALID_VALUES.includes(value),
+});
+
+const addUnknownField = (field) => ({
+  mutate: (input) => ({ ...input, [field]: { isPolluted: true } }),
+  // The query parser drops a parameter with this name.
+  isInvalid: field !== '__proto__',
+});
 
 const sampleRandomMutations = (paths) => {
   const valueArbitrary = fc.oneof(fc.jsonValue(), fc.string({ unit: 'binary' }));
@@ -78,11 +92,14 @@ const sampleRandomMutations = (paths) => {
     .map(([path, value]) => replaceValue(path, value));
 };
 
-/** Returns functions that each corrupt one part of an input that has the shape of `validInput`. */
+/**
+ * Returns `{ mutate, isInvalid }` objects. `mutate` corrupts one part of an input that has the shape
+ * of `validInput`, and `isInvalid` is true if no operation may accept the result.
+ */
 const buildMutations = (validInput) => {
   const paths = listPaths(validInput);
   return [
-    ...UNKNOWN_FIELDS.map((field) => (input) => ({ ...input, [field]: { isPolluted: true } })),
+    ...UNKNOWN_FIELDS.map(addUnknownField),
     ...paths.flatMap((path) =>
       [...selectValues(path, get(validInput, path)), ...WRONG_TYPES].map((value) =>
         replaceValue(path, value),

@@ -71,13 +71,23 @@ test('submitTriviaRound does not grant triviaPerfect a second time', async () =>
   assert.deepEqual((await submitRound(buildPerfectRound())).newAchievements, []);
 });
 
-test('submitTriviaRound ignores a score in the input and counts a timeout as wrong', async () => {
+test('submitTriviaRound counts a timeout as a wrong answer', async () => {
   const answers = [-1, 0, 2, 3, 0, 1, 2, 3, 0, 1];
 
-  const round = await submitRound(buildPerfectRound({ answers, score: 10 }));
+  assert.equal((await submitRound(buildPerfectRound({ answers }))).score, 8);
+});
 
-  assert.equal(round.score, 8);
+test('submitTriviaRound ignores a score in the input', async () => {
+  const round = await submitRound(buildTimedOutRound({ score: 10 }));
+
+  assert.equal(round.score, 0);
   assert.deepEqual(round.newAchievements, []);
+});
+
+test('submitTriviaRound accepts a round as it was returned', async () => {
+  const round = await submitRound(buildTimedOutRound());
+
+  assert.deepEqual(await submitRound(round), round);
 });
 
 const INVALID_ROUNDS = [

@@ -7,7 +7,7 @@ const { buildEventCsv, setUpImportApi, summarizeErrors } = require('./importSupp
 
 const api = setUpImportApi();
 
-const createNamesakes = () =>
+const createSameNameBands = () =>
   createTestBands([
     { id: 'spanish', name: 'Fragua Muda', country: 'ES', city: 'Bilbao' },
     { id: 'chilean', name: 'Fragua Muda', country: 'CL', city: 'Santiago' },
@@ -161,7 +161,7 @@ test('importRecords reports each unknown band of a lineup', async () => {
 });
 
 test('importRecords names both bands that share a name', async () => {
-  await createNamesakes();
+  await createSameNameBands();
 
   const result = await api.importFile('event', buildEventCsv({ bandas: 'Fragua Muda' }));
 
@@ -173,8 +173,8 @@ test('importRecords names both bands that share a name', async () => {
 });
 
 for (const origin of ['Chile', 'Santiago, Chile']) {
-  test(`importRecords chooses among namesakes by the origin "${origin}"`, async () => {
-    await createNamesakes();
+  test(`importRecords chooses among bands of one name by the origin "${origin}"`, async () => {
+    await createSameNameBands();
 
     assert.deepEqual((await api.importEvent({ bandas: `Fragua Muda (${origin})` })).bandIds, [
       'chilean',

@@ -40,7 +40,7 @@ test('importRecords stores a band with its genres by name and its editor', async
   });
 });
 
-test('importRecords skips a stored band and creates its namesake from another country', async () => {
+test('importRecords skips a stored band and creates one of the same name in another country', async () => {
   await createTestBand({ name: 'ANIMA', city: 'bilbao' });
 
   const result = await importRows('band', {}, { país: 'Chile', ciudad: 'Santiago' });

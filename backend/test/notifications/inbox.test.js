@@ -101,12 +101,20 @@ test('a replayed markNotificationsRead leaves newer notifications unread', async
   assert.deepEqual(await listUnreadIds(), ['c']);
 });
 
-test('markNotificationsRead marks only ids, and ignores an expired one', async () => {
+test('markNotificationsRead marks only ids', async () => {
   await deliverNotifications(['a', 'b']);
 
-  await member.call('markNotificationsRead', { ids: ['b', 'expired'] });
+  await member.call('markNotificationsRead', { ids: ['b'] });
 
   assert.deepEqual(await listUnreadIds(), ['a']);
+});
+
+test('markNotificationsRead ignores the id of an expired notification', async () => {
+  await deliverNotifications(['a']);
+
+  await member.call('markNotificationsRead', { ids: ['expired', 'a'] });
+
+  assert.deepEqual(await listUnreadIds(), []);
 });
 
 test('markNotificationsRead marks the whole inbox for an empty input', async () => {

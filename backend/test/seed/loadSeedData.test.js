@@ -29,10 +29,15 @@ const changeBand = async (getChangedBand) => {
   await commitBatch((batch) => writeBands(batch, [{ before, after: getChangedBand(before) }]));
 };
 
-test('loadSeedData stores every shipped band and makes every question active', async () => {
-  await loadSeedData(SEED_DATA, TEST_NOW);
+test('loadSeedData stores every shipped band', async () => {
+  await loadSeedData({ ...SEED_DATA, videos: [], triviaQuestions: [] }, TEST_NOW);
 
   assert.deepEqual((await listIds('listBands')).sort(), SEED_DATA.bands.map(({ id }) => id).sort());
+});
+
+test('loadSeedData makes every shipped question active', async () => {
+  await loadSeedData({ ...SEED_DATA, bands: [], videos: [] }, TEST_NOW);
+
   assert.equal(await countActiveTriviaQuestions(), SEED_DATA.triviaQuestions.length);
 });
 
@@ -104,7 +109,7 @@ test('loadSeedData adds a band whose name exists only in another country', async
 
   await loadEntries();
 
-  assert.deepEqual(await listIds('listBands'), ['editor-band', 'anima']);
+  assert.deepEqual(await listIds('listBands'), ['anima', 'editor-band']);
 });
 
 test('loadSeedData does not repeat a question that an editor wrote', async () => {
