@@ -27,8 +27,8 @@ const installBackend = async () => {
   console.log('Installing a copy of backend/…');
   // Outside the repository, so that no import can resolve to the workspace's node_modules.
   const directory = createDirectoryUntilExit(path.join(os.tmpdir(), 'estruendo-release-'));
-  const filter = (filePath) => !EXCLUDED_NAME_PATTERN.test(path.basename(filePath));
-  fs.cpSync(getRootPath('backend'), directory, { recursive: true, filter });
+  const isDeployedFile = (filePath) => !EXCLUDED_NAME_PATTERN.test(path.basename(filePath));
+  fs.cpSync(getRootPath('backend'), directory, { recursive: true, filter: isDeployedFile });
   await stopOnExit(execa('npm', ['ci', '--omit=dev', '--no-audit'], { cwd: directory }));
   return directory;
 };
