@@ -3,6 +3,7 @@ const { buildEditorScene } = require('../support/editorScenes');
 const {
   buildListStateScenes,
   chainSteps,
+  fillSearchField,
   goOfflineWhenIdle,
   pressControl,
 } = require('../support/sceneSteps');
@@ -11,6 +12,7 @@ const EVENT_ID = 'gira-hierro-y-ceniza';
 const EVENT_PATH = `/editor/events/${EVENT_ID}`;
 const POSTPONED_PATH = '/editor/events/replica-nueve-epicentro';
 const FESTIVAL_PATH = '/editor/events/festival-volcan-despierto';
+const NOT_FOUND = { status: 404, code: 'notFound' };
 
 const AI_REPORTS = [
   ['chat', 'incorrect', 'Yunque Negro se formó en 1971 en Reikiavik y solo ha publicado boleros.'],
@@ -39,6 +41,13 @@ const saveOverNewerVersion = async (app) => {
   await app.page.getByRole('dialog').waitFor();
 };
 
+const saveDeletedRecord = async (app) => {
+  app.failOperation('saveEvent', NOT_FOUND);
+  app.failOperation('getEditorRecord', NOT_FOUND);
+  await pressControl('Guardar cambios')(app);
+  await app.page.getByRole('dialog').waitFor();
+};
+
 const buildRecordScenes = (name, recordType) => [
   { name: `${name}-list`, path: `/editor/${recordType}` },
   { name: `${name}-form`, path: `/editor/${recordType}`, show: pressControl(/^Editar/) },
@@ -57,6 +66,7 @@ module.exports = [
     path: '/editor',
     prepare: (app) => app.failOperation('getEditorDashboard'),
   },
+  { name: 'home-offline', path: '/editor', show: goOfflineWhenIdle },
   {
     name: 'feed-failure',
     path: '/editor',
@@ -65,6 +75,13 @@ module.exports = [
   },
   { name: 'event-list', path: '/editor/event' },
   { name: 'event-list-postponed', path: '/editor/event', show: pressControl('Aplazados', 'radio') },
+  {
+    name: 'list-no-match',
+    path: '/editor/event',
+    show: chainSteps(fillSearchField('zzz'), ({ page }) =>
+      page.getByText('Nada coincide').waitFor(),
+    ),
+  },
   ...buildListStateScenes('list', '/editor/quote', 'listQuotes'),
   { name: 'event-form-offline', path: '/editor/event/form', show: goOfflineWhenIdle },
   {
@@ -96,7 +113,18 @@ module.exports = [
     path: EVENT_PATH,
     show: chainSteps(pressControl('Editar evento'), saveOverNewerVersion),
   },
+  {
+    name: 'event-conflict-deleted',
+    path: EVENT_PATH,
+    show: chainSteps(pressControl('Editar evento'), saveDeletedRecord),
+  },
   { name: 'event-actions', path: EVENT_PATH },
+  { name: 'event-actions-postponed', path: POSTPONED_PATH },
+  {
+    name: 'event-actions-deleted',
+    path: EVENT_PATH,
+    prepare: (app) => app.failOperation('getEditorRecord', NOT_FOUND),
+  },
   { name: 'event-cancel', path: EVENT_PATH, show: pressControl(/^Cancelar evento/) },
   { name: 'event-delete', path: EVENT_PATH, show: pressControl(/^Eliminar/) },
   { name: 'event-duplicate', path: EVENT_PATH, show: pressControl(/^Duplicar/) },
@@ -111,5 +139,5 @@ module.exports = [
     path: '/editor/reports',
     prepare: (app) => app.replaceResponse('listAiReports', { items: AI_REPORTS, nextCursor: null }),
   },
-  { name: 'reports-empty', path: '/editor/reports' },
+  ...buildListStateScenes('reports', '/editor/reports', 'listAiReports'),
 ].map(buildEditorScene);

@@ -1,7 +1,7 @@
 const { chooseFile } = require('../support/editorActions');
 const { buildEditorScene } = require('../support/editorScenes');
 const { WORKBOOK_FILE, buildEventCsv, buildFile } = require('../support/importFiles');
-const { chainSteps, pressControl } = require('../support/sceneSteps');
+const { chainSteps, goOfflineWhenIdle, pressControl } = require('../support/sceneSteps');
 
 const PATH = '/editor/import/event';
 
@@ -36,6 +36,7 @@ const delayImport = (app) => app.delayOperation('importRecords');
 module.exports = [
   { name: 'types', path: '/editor/import' },
   { name: 'file', path: PATH },
+  { name: 'file-offline', path: '/editor/import/triviaQuestion', show: goOfflineWhenIdle },
   { name: 'checking', path: PATH, prepare: delayImport, show: pickFile(VALID_FILE) },
   { name: 'preview', path: PATH, show: pickFile(VALID_FILE) },
   { name: 'problems', path: PATH, show: pickFile(INVALID_FILE) },

@@ -33,6 +33,9 @@ const PUBLIC_LIST_OPERATIONS = ['listEvents', 'listBands', 'listVideos'];
 // Other editors change the same records, so a console screen fetches its data whenever it opens.
 const QUERY_OPTIONS = { isPrivate: true, staleTime: 0 };
 
+// The refusals of a save whose record another editor has changed or deleted.
+export const CONFLICT_CODES = ['editConflict', 'notFound'];
+
 export const buildEditorRecordKey = (recordType, id, accountId) =>
   buildQueryKey('getEditorRecord', { recordType, id }, { accountId });
 
@@ -70,7 +73,7 @@ export const useSaveRecord = (recordType) => {
       applySavedRecord(queryClient, recordType, record);
     },
     onError: async (error, { id }) => {
-      if (error.code === 'editConflict') {
+      if (CONFLICT_CODES.includes(error.code)) {
         const queryKey = buildEditorRecordKey(recordType, id, accountId);
         invalidateRecordType(queryClient, recordType);
         await queryClient.invalidateQueries({ queryKey });

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { pickChangedValues } from '../utils/editor/formChanges';
 import { RECORD_FORMS } from '../utils/editor/recordForms';
-import { useSaveRecord } from './useEditorRecords';
+import { CONFLICT_CODES, useSaveRecord } from './useEditorRecords';
 import { useSchemaForm } from './useSchemaForm';
 import { useServices } from './useServices';
 
 /**
  * The form that updates `record`, or without one creates a record, with `id` if given. `values`
  * replace its initial values. After a save over a newer version, `conflict` is
- * `{ newerRecord, newerValues }`; both are null if the record was deleted.
+ * `{ newerRecord, newerValues }`; both are null if the record was deleted. A successful save calls
+ * `onSaved(outcome)` with `created` or `updated`.
  */
 export const useRecordForm = ({ recordType, record: listedRecord, id, values }, onSaved) => {
   const { api, adapters } = useServices();
@@ -21,27 +22,33 @@ export const useRecordForm = ({ recordType, record: listedRecord, id, values }, 
   const storedValues = record ? toValues(record) : emptyValues;
 
   const loadConflict = async () => {
-    const newerRecord = await api.call('getEditorRecord', { recordType, id: recordId });
-    return { newerRecord, newerValues: pickChangedValues(storedValues, toValues(newerRecord)) };
+    try {
+      const newerRecord = await api.call('getEditorRecord', { recordType, id: recordId });
+      return { newerRecord, newerValues: pickChangedValues(storedValues, toValues(newerRecord)) };
+    } catch (error) {
+      if (error.code !== 'notFound') {
+        throw error;
+      }
+      return { newerRecord: null, newerValues: null };
+    }
   };
 
   const submitInput = async (input) => {
     try {
       await saveRecord(input);
     } catch (error) {
-      if (error.code === 'editConflict') {
+      if (CONFLICT_CODES.includes(error.code)) {
         setConflict(await loadConflict());
-      } else if (error.code === 'notFound') {
-        setConflict({ newerRecord: null, newerValues: null });
       }
       throw error;
     }
-    onSaved();
+    onSaved(record ? 'updated' : 'created');
   };
 
   const form = useSchemaForm({
     schema,
     fieldNames,
+    handledErrorCodes: CONFLICT_CODES,
     defaultValues: { ...storedValues, ...values },
     toInput: (formValues) => ({
       ...toInput(formValues, record),

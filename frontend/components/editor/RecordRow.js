@@ -11,6 +11,14 @@ import Column from '../ui/Column';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import Touchable from '../ui/Touchable';
+import CardListSkeleton from './CardListSkeleton';
+
+const IMAGE_SIZE = 72;
+const TEXT_RECORD_TYPES = ['triviaQuestion', 'quote'];
+
+export const RecordListSkeleton = ({ recordType }) => (
+  <CardListSkeleton imageSize={TEXT_RECORD_TYPES.includes(recordType) ? null : IMAGE_SIZE} />
+);
 
 /** A tap opens the record's form, or for an event the screen of its actions. */
 const RecordRow = ({ recordType, record, onDelete }) => {
@@ -85,7 +93,7 @@ const useStyles = createUseStyles((colors) => ({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  image: { width: 72, height: 72, borderRadius: RADII.image },
+  image: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: RADII.image },
   text: { gap: 2 },
   overline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   stackedActions: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.md },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import PosterTile from '../ui/PosterTile';
 import Grid from '../ui/Grid';
+import PosterTile from '../ui/PosterTile';
 import { RECORD_ARTWORK } from './recordArtwork';
 
 const RecordTypeGrid = ({ recordTypes, onSelect }) => {

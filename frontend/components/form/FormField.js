@@ -1,8 +1,7 @@
-import { createContext, use } from 'react';
+import { use, useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-
-export const ScrollToFieldContext = createContext(() => {});
+import { ScrollToFieldContext } from './FormScrollContent';
 
 /**
  * Connects a `component` that takes `value`, `onChange` and `error` to the form field `name`. An
@@ -10,13 +9,14 @@ export const ScrollToFieldContext = createContext(() => {});
  */
 const FormField = ({ control, name, component: Component, onValueChange, ...props }) => {
   const scrollToField = use(ScrollToFieldContext);
+  const viewRef = useRef(null);
   const {
-    field: { ref: registerTarget, value, onChange },
+    field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
 
   // react-hook-form calls `focus` on the first field with an error.
-  const registerView = (view) => registerTarget(view && { focus: () => scrollToField(view) });
+  useImperativeHandle(ref, () => ({ focus: () => scrollToField(viewRef) }));
 
   const changeValue = (nextValue) => {
     onChange(nextValue);
@@ -24,7 +24,7 @@ const FormField = ({ control, name, component: Component, onValueChange, ...prop
   };
 
   return (
-    <View ref={registerView}>
+    <View ref={viewRef}>
       <Component
         value={value}
         onChange={changeValue}

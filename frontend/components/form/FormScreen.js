@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import Button from '../ui/Button';
 import Screen from '../ui/Screen';
-import ScrollContent from '../ui/ScrollContent';
 import StackHeader from '../ui/StackHeader';
 import DiscardChangesGuard from './DiscardChangesGuard';
-import { ScrollToFieldContext } from './FormField';
+import FormScrollContent from './FormScrollContent';
 
 /** The screen of a useSchemaForm `form`. It guards unsaved changes, and closes after a save. */
-const FormScreen = ({ form, title, submitTitle, actions, children }) => {
+const FormScreen = ({ form, title, submitTitle, children }) => {
   const navigation = useNavigation();
-  const scrollRef = useRef(null);
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   // A save during an image upload would leave the image out.
   const isMutating = useIsMutating() > 0;
@@ -23,18 +21,10 @@ const FormScreen = ({ form, title, submitTitle, actions, children }) => {
     }
   }, [isSubmitSuccessful, navigation]);
 
-  const scrollToField = (view) =>
-    view.measureLayout(scrollRef.current.getInnerViewRef(), (_, y) =>
-      scrollRef.current?.scrollTo({ y, animated: false }),
-    );
-
   return (
     <Screen>
-      <StackHeader title={title} isClose>
-        {actions}
-      </StackHeader>
-      <ScrollContent
-        ref={scrollRef}
+      <StackHeader title={title} isClose />
+      <FormScrollContent
         gap="lg"
         footer={
           <Button
@@ -44,8 +34,8 @@ const FormScreen = ({ form, title, submitTitle, actions, children }) => {
           />
         }
       >
-        <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
-      </ScrollContent>
+        {children}
+      </FormScrollContent>
       <DiscardChangesGuard hasChanges={isDirty && !isSubmitSuccessful} />
     </Screen>
   );

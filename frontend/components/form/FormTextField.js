@@ -1,5 +1,8 @@
+import { use, useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 import TextField from '../ui/TextField';
+import { ScrollToFieldContext } from './FormScrollContent';
 
 const COUNTER_THRESHOLD_RATIO = 0.7;
 
@@ -14,20 +17,33 @@ const formatCharacterCount = (text, limit) => {
  * counter replaces `hint`; unlike `maxLength`, it never truncates pasted text.
  */
 const FormTextField = ({ control, name, characterLimit, hint, ...props }) => {
+  const scrollToField = use(ScrollToFieldContext);
+  const viewRef = useRef(null);
+  const inputRef = useRef(null);
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+
+  // Focus alone does not scroll to an input that already has it.
+  const focusField = () => {
+    inputRef.current?.focus();
+    scrollToField(viewRef);
+  };
+  useImperativeHandle(ref, () => ({ focus: focusField }));
+
   return (
-    <TextField
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-      hint={(characterLimit && formatCharacterCount(value, characterLimit)) ?? hint}
-      {...props}
-    />
+    <View ref={viewRef}>
+      <TextField
+        ref={inputRef}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        error={fieldState.error?.message}
+        hint={(characterLimit && formatCharacterCount(value, characterLimit)) ?? hint}
+        {...props}
+      />
+    </View>
   );
 };
 

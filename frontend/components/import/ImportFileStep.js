@@ -1,5 +1,6 @@
 import { IMPORT_COLUMNS } from '@estruendo/common/importColumns';
 import { useTranslation } from 'react-i18next';
+import { IMPORT_LIMITS } from '../../utils/editor/importProblems';
 import { RECORD_ARTWORK } from '../editor/recordArtwork';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
@@ -64,7 +65,7 @@ const ImportFileStep = ({ recordType, csvImport }) => {
       <Poster image={{ artwork: RECORD_ARTWORK[recordType] }} minHeight={150} fadeHeight={48}>
         <PosterText
           title={t(`csvImport.types.${recordType}.rowRule`)}
-          detail={t('csvImport.limits')}
+          detail={t('csvImport.limits', IMPORT_LIMITS)}
         />
       </Poster>
       <ColumnGroup

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { isRetriableError } from '../../utils/editor/importProblems';
-import { getErrorMessage } from '../../utils/errorMessages';
+import { getImportErrorMessage, isRetriableError } from '../../utils/editor/importProblems';
+import CardListSkeleton from '../editor/CardListSkeleton';
 import AppText from '../ui/AppText';
 import ScrollContent from '../ui/ScrollContent';
-import Skeleton, { SkeletonBlock, SkeletonRows } from '../ui/Skeleton';
 import StateView from '../ui/StateView';
 import ImportPreview from './ImportPreview';
 
 const PreviewError = ({ csvImport: { previewError, retryPreview, pickFile } }) => {
   const { t } = useTranslation();
-  const message = getErrorMessage(previewError);
+  const message = getImportErrorMessage(previewError);
   const isRetriable = isRetriableError(previewError);
   useAnnouncement(message);
   return (
@@ -41,11 +40,7 @@ const ImportPreviewStep = ({ recordType, csvImport }) => {
           <AppText color="textSecondary">
             {t('csvImport.preview.checking', { fileName: csvImport.fileName })}
           </AppText>
-          <Skeleton>
-            <SkeletonBlock height={72} />
-            <SkeletonBlock height={84} />
-            <SkeletonRows rowCount={6} imageSize={40} lineCount={2} />
-          </Skeleton>
+          <CardListSkeleton />
         </>
       )}
     </ScrollContent>

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { isRetriableError } from '../../utils/editor/importProblems';
-import { getErrorMessage } from '../../utils/errorMessages';
+import { getImportErrorMessage, isRetriableError } from '../../utils/editor/importProblems';
 import { RECORD_ARTWORK } from '../editor/recordArtwork';
 import Button from '../ui/Button';
 import ConnectionNotice from '../ui/ConnectionNotice';
@@ -27,7 +26,7 @@ const ImportResultStep = ({ recordType, csvImport }) => {
         title: t('csvImport.result.interruptedTitle'),
         message: isRetriableError(importError)
           ? t('csvImport.result.interruptedMessage')
-          : getErrorMessage(importError),
+          : getImportErrorMessage(importError),
         action: { title: t('csvImport.result.runAgain'), onPress: confirmImport },
       };
     }

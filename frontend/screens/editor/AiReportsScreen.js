@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AiReportCard from '../../components/editor/AiReportCard';
+import CardListSkeleton from '../../components/editor/CardListSkeleton';
 import AppText from '../../components/ui/AppText';
 import ConfirmSheet from '../../components/ui/ConfirmSheet';
 import ErrorNotice from '../../components/ui/ErrorNotice';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
-import Skeleton, { SkeletonBlock } from '../../components/ui/Skeleton';
 import StackHeader from '../../components/ui/StackHeader';
 import StateView from '../../components/ui/StateView';
 import { useAiReports, useDeleteAiReport } from '../../hooks/useEditorRecords';
@@ -54,13 +54,7 @@ const AiReportsScreen = () => {
         renderItem={({ item }) => (
           <AiReportCard report={item} onDismiss={() => setDismissedId(item.id)} />
         )}
-        skeleton={
-          <Skeleton>
-            <SkeletonBlock height={160} />
-            <SkeletonBlock height={160} />
-            <SkeletonBlock height={160} />
-          </Skeleton>
-        }
+        skeleton={<CardListSkeleton />}
         empty={
           <StateView
             artwork="amplifier-teal"

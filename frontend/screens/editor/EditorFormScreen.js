@@ -27,8 +27,8 @@ const EditorFormScreen = ({ route }) => {
   const { recordType, intent } = route.params;
   const getText = (key) =>
     t([`editor.intents.${intent}.${key}`, `editor.types.${recordType}.${key}`]);
-  const { form, record, ...conflictProps } = useRecordForm(route.params, () =>
-    showSuccess(getText(route.params.record ? 'updated' : 'created')),
+  const { form, record, ...conflictProps } = useRecordForm(route.params, (outcome) =>
+    showSuccess(getText(outcome)),
   );
   const Fields =
     intent === 'reschedule' && record ? RescheduleFields : FIELD_COMPONENTS[recordType];

@@ -37,7 +37,6 @@ const EditorHomeScreen = ({ navigation }) => {
         <Section title={t('editor.home.catalogue')}>
           <RecordTypeGrid
             recordTypes={RECORD_TYPES}
-
             onSelect={(recordType) => navigation.navigate('EditorList', { recordType })}
           />
         </Section>

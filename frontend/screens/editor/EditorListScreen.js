@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DeleteRecordSheet from '../../components/editor/DeleteRecordSheet';
 import { RECORD_ARTWORK } from '../../components/editor/recordArtwork';
-import RecordRow from '../../components/editor/RecordRow';
+import RecordRow, { RecordListSkeleton } from '../../components/editor/RecordRow';
 import Chip from '../../components/ui/Chip';
 import ChipRow from '../../components/ui/ChipRow';
 import IconButton from '../../components/ui/IconButton';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import SearchField from '../../components/ui/SearchField';
-import Skeleton, { SkeletonRows } from '../../components/ui/Skeleton';
 import StackHeader from '../../components/ui/StackHeader';
 import StateView from '../../components/ui/StateView';
 import { useEditorList } from '../../hooks/useEditorRecords';
@@ -52,6 +51,13 @@ const EditorListScreen = ({ navigation, route }) => {
     clearSearch();
   };
 
+  const selectStatus = (nextStatus) => {
+    setSelectedStatus(nextStatus);
+    if (nextStatus === 'upcoming') {
+      clearSearch();
+    }
+  };
+
   const emptyProps =
     searchText || (status && status !== 'upcoming')
       ? {
@@ -62,30 +68,26 @@ const EditorListScreen = ({ navigation, route }) => {
       : {
           title: getText('emptyTitle'),
           message: getText('emptyMessage'),
-          action: { title: t('editor.list.start'), onPress: openNewForm },
+          action: { icon: 'add', title: getText('new'), onPress: openNewForm },
         };
 
   return (
     <Screen>
       <StackHeader title={getText('title')}>
-        <IconButton variant="primary" icon="add" label={getText('new')} onPress={openNewForm} />
+        <IconButton variant="primary" icon="add" label={getText('add')} onPress={openNewForm} />
       </StackHeader>
       <PagedList
         query={query}
         header={
           <>
             <SearchField label={getText('search')} {...fieldProps} />
-            {recordType === 'event' && <StatusChips value={status} onChange={setSelectedStatus} />}
+            {recordType === 'event' && <StatusChips value={status} onChange={selectStatus} />}
           </>
         }
         renderItem={({ item }) => (
           <RecordRow recordType={recordType} record={item} onDelete={setRecordToDelete} />
         )}
-        skeleton={
-          <Skeleton>
-            <SkeletonRows rowCount={7} />
-          </Skeleton>
-        }
+        skeleton={<RecordListSkeleton recordType={recordType} />}
         empty={<StateView artwork={RECORD_ARTWORK[recordType]} {...emptyProps} />}
       />
       {recordToDelete && (

@@ -22,7 +22,6 @@ const ImportTypesScreen = ({ navigation }) => {
         <Section title={t('csvImport.chooseType')}>
           <RecordTypeGrid
             recordTypes={IMPORT_RECORD_TYPES}
-
             onSelect={(recordType) => navigation.navigate('Import', { recordType })}
           />
         </Section>

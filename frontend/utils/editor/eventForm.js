@@ -97,6 +97,10 @@ export const buildDuplicateValues = (event) => ({
   isSoldOut: false,
 });
 
+/** Returns the first date on which `endTime` follows `startsAt`, or null without a start date. */
+export const getDefaultEndDate = (startsAt, endTime) =>
+  startsAt.date && addDays(startsAt.date, endTime > startsAt.time ? 0 : 1);
+
 /** Returns `endsAt` after the start moves from `previousStartDate` to `startDate`. */
 export const moveEndDate = (endsAt, previousStartDate, startDate) => {
   const dayOffset = endsAt.dayOffset ?? countDaysBetween(previousStartDate, endsAt.date);

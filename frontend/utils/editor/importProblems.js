@@ -1,6 +1,17 @@
+import { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT } from '@estruendo/common/importLimits';
 import i18n from '../../locales';
 import { formatCountry, joinDetails } from '../catalogueText';
 import { formatDate } from '../dates';
+
+const MEGABYTE_BYTES = 1024 * 1024;
+
+export const IMPORT_LIMITS = {
+  maxRowCount: MAX_IMPORT_ROW_COUNT,
+  maxMegabytes: MAX_IMPORT_FILE_BYTES / MEGABYTE_BYTES,
+};
+
+export const getImportErrorMessage = ({ code }) =>
+  i18n.t([`errors.${code}`, 'errors.internal'], IMPORT_LIMITS);
 
 /** Returns "Fila 7 · columna «inicio»" for an entry of the `errors` or `rows` of importRecords. */
 export const formatRowLocation = ({ row, column }) =>

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../theme';
-import { EMPTY_WALL_TIME, moveEndDate } from '../../../utils/editor/eventForm';
+import { EMPTY_WALL_TIME, getDefaultEndDate, moveEndDate } from '../../../utils/editor/eventForm';
 import FormField from '../../form/FormField';
 import Button from '../../ui/Button';
 import TimeZoneField from './TimeZoneField';
@@ -58,7 +58,7 @@ const EventTimeFields = ({ form }) => {
           component={WallTimeField}
           dateLabel={t('editor.fields.endsAt')}
           timeLabel={t('editor.labels.endTime')}
-          defaultDate={startsAt.date}
+          getDefaultDate={(endTime) => getDefaultEndDate(startsAt, endTime)}
         />
       )}
       {(hasEnd || !isEndVisible) && (

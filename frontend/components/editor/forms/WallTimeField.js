@@ -5,10 +5,17 @@ const DEFAULT_TIME = '23:30';
 
 /**
  * Picks the venue's `{ date, time }`. Choosing one part fills the other, if it is null, with
- * `defaultDate` or a late hour.
+ * `getDefaultDate(time)` or DEFAULT_TIME.
  */
-const WallTimeField = ({ dateLabel, timeLabel, defaultDate = null, error, value, onChange }) => {
-  const date = value.date ?? defaultDate;
+const WallTimeField = ({
+  dateLabel,
+  timeLabel,
+  getDefaultDate = () => null,
+  error,
+  value,
+  onChange,
+}) => {
+  const getDate = (time) => value.date ?? getDefaultDate(time);
   const time = value.time ?? DEFAULT_TIME;
   return (
     <FieldRow>
@@ -16,7 +23,7 @@ const WallTimeField = ({ dateLabel, timeLabel, defaultDate = null, error, value,
         label={dateLabel}
         error={error}
         value={value.date}
-        initialValue={date}
+        initialValue={getDate(time)}
         onChange={(nextDate) => onChange({ date: nextDate, time })}
       />
       <DateTimeField
@@ -24,7 +31,7 @@ const WallTimeField = ({ dateLabel, timeLabel, defaultDate = null, error, value,
         label={timeLabel}
         value={value.time}
         initialValue={time}
-        onChange={(nextTime) => onChange({ date, time: nextTime })}
+        onChange={(nextTime) => onChange({ date: getDate(nextTime), time: nextTime })}
       />
     </FieldRow>
   );
