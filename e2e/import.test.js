@@ -2,10 +2,8 @@ const assert = require('node:assert/strict');
 const { test } = require('node:test');
 const { DateTime } = require('luxon');
 const { chooseFile, getButton, pressButton } = require('./support/editorActions');
-const { WORKBOOK_FILE, buildEventCsv, buildFile } = require('./support/importFiles');
+const { buildEventCsv, buildFile } = require('./support/importFiles');
 const { openConsole } = require('./support/openConsole');
-
-const IMPORT_PATH = '/editor/import/event';
 
 // The characters of these files that Windows-1252 has and Latin-1 lacks.
 const WINDOWS_1252_BYTES = { '€': '\x80', '’': '\x92', '–': '\x96' };
@@ -15,9 +13,6 @@ const encodeWindows1252 = (text) =>
     text.replace(/[€’–]/g, (character) => WINDOWS_1252_BYTES[character]),
     'latin1',
   );
-
-const chooseEvents = (page, events) =>
-  chooseFile(page, 'Elegir archivo', buildFile(buildEventCsv(events)));
 
 test('an editor imports a Windows-1252 file and sees its events in Agenda', async (testContext) => {
   const name = 'Rock’n’Sal – Otoño';
@@ -41,27 +36,13 @@ test('an editor imports a Windows-1252 file and sees its events in Agenda', asyn
   await getButton(page, new RegExp(`^${name}, .*21:00.*Logroño`)).waitFor();
 });
 
-test('the preview names the row and column of a problem, and offers no import', async (testContext) => {
-  const { page } = await openConsole(testContext, IMPORT_PATH);
-
-  await chooseEvents(page, [{ name: 'Válida' }, { name: 'Imposible', start: '31/02/2027 21:00' }]);
-
-  await page.getByText('Fila 3 · columna «Inicio»').waitFor();
-  await page.getByText('«31/02/2027 21:00» no es una fecha válida').waitFor();
-  assert.equal(await getButton(page, /^Importar/).count(), 0);
-});
-
-test('a workbook is refused with what to do', async (testContext) => {
-  const { page } = await openConsole(testContext, IMPORT_PATH);
-
-  await chooseFile(page, 'Elegir archivo', WORKBOOK_FILE);
-
-  await page.getByText('guarda la hoja como CSV').waitFor();
-});
-
 test('an import whose response is lost can run again and adds nothing', async (testContext) => {
-  const { page, editor, routeOperation } = await openConsole(testContext, IMPORT_PATH);
-  await chooseEvents(page, [{ name: 'Señal intermitente' }]);
+  const { page, editor, routeOperation } = await openConsole(testContext, '/editor/import/event');
+  await chooseFile(
+    page,
+    'Elegir archivo',
+    buildFile(buildEventCsv([{ name: 'Señal intermitente' }])),
+  );
   await getButton(page, 'Importar 1 evento').waitFor();
   const restoreOperation = routeOperation('importRecords', async (route) => {
     await route.fetch();

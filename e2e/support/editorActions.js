@@ -46,14 +46,11 @@ const pickDateTime = async (page, labelPattern, value) => {
   await pressButton(page, 'Aceptar');
 };
 
-/** `role` is `checkbox` in a lineup, and `radio` in a field for one band. */
-const addBand = async (page, bandName, role = 'checkbox') => {
+const addBand = async (page, bandName) => {
   await pressButton(page, 'Añadir banda');
   await page.getByRole('dialog').getByRole('searchbox').fill(bandName);
-  await page.getByRole(role, { name: `${bandName},` }).click();
-  if (role === 'checkbox') {
-    await pressButton(page, 'Listo');
-  }
+  await page.getByRole('checkbox', { name: `${bandName},` }).click();
+  await pressButton(page, 'Listo');
 };
 
 /** `file` is a path or `{ name, mimeType, buffer }`. */
@@ -110,7 +107,6 @@ module.exports = {
   fillTextFields,
   selectOption,
   pickDateTime,
-  addBand,
   chooseFile,
   fillEventForm,
   publishEvent,

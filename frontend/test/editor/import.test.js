@@ -1,5 +1,6 @@
 import { MAX_IMPORT_FILE_BYTES } from '@estruendo/common/importLimits';
 import { screen } from '@testing-library/react-native';
+import { refuseWith } from '../support/fakeBackend';
 import { pressControl } from '../support/renderApp';
 import { renderConsole } from '../support/renderConsole';
 
@@ -30,9 +31,47 @@ test('a file over the size limit is refused without reading or sending it', asyn
 
   const { backend } = await pickFile({ ...FILE, byteCount: MAX_IMPORT_FILE_BYTES + 1, readBase64 });
 
-  expect(screen.getByText(/El archivo pasa de 2 MB/)).toBeVisible();
+  expect(screen.getByText(/El archivo ocupa más de 2 MB/)).toBeVisible();
   expect(readBase64).not.toHaveBeenCalled();
   expect(backend.getInputs('importRecords')).toEqual([]);
+});
+
+test('the first step states the limits of a file', async () => {
+  await renderConsole('editor/import/event');
+
+  expect(screen.getByText('Un archivo CSV de hasta 1000 filas y 2 MB')).toBeVisible();
+});
+
+test.each([
+  [400, 'workbookNotSupported', /guarda la hoja como CSV/],
+  [413, 'tooManyRows', /más de 1000 filas\. Divídelo/],
+])(
+  'a file refused with %i %s gets a message that says what to do',
+  async (status, code, expectedText) => {
+    await pickFile(FILE, refuseWith(status, code));
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  },
+);
+
+describe('a preview with a problem', () => {
+  const problem = {
+    row: 3,
+    column: 'Inicio',
+    code: 'invalidDate',
+    params: { value: '31/02/2027 21:00' },
+  };
+
+  beforeEach(() => pickFile(FILE, { ...buildPreview(1), errors: [problem] }));
+
+  test('names its row, column and value', () => {
+    expect(screen.getByText('Fila 3 · columna «Inicio»')).toBeVisible();
+    expect(screen.getByText(/^«31\/02\/2027 21:00» no es una fecha válida/)).toBeVisible();
+  });
+
+  test('offers no import', () => {
+    expect(screen.queryByRole('button', { name: /^Importar/ })).toBeNull();
+  });
 });
 
 test('cancelling the picker stays on the first step', async () => {
