@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccountId } from '../../hooks/useAccountId';
 import { getAiErrorMessage, isDailyLimitError } from '../../utils/aiErrors';
+import FormScrollContent from '../form/FormScrollContent';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import ConnectionNotice from '../ui/ConnectionNotice';
@@ -10,7 +11,6 @@ import ErrorNotice from '../ui/ErrorNotice';
 import Poster from '../ui/Poster';
 import PosterText from '../ui/PosterText';
 import Screen from '../ui/Screen';
-import ScrollContent from '../ui/ScrollContent';
 import StackHeader from '../ui/StackHeader';
 import AiConsentSheet from './AiConsentSheet';
 
@@ -48,7 +48,7 @@ const AiFormScreen = ({ form, textsKey, artwork, actions, children }) => {
   return (
     <Screen hasGradient>
       <StackHeader title={t(`${textsKey}.title`)}>{actions}</StackHeader>
-      <ScrollContent
+      <FormScrollContent
         gap="lg"
         footer={
           <>
@@ -71,7 +71,7 @@ const AiFormScreen = ({ form, textsKey, artwork, actions, children }) => {
           />
         </Poster>
         {children}
-      </ScrollContent>
+      </FormScrollContent>
       <AiConsentSheet consent={form.consent} />
     </Screen>
   );

@@ -34,33 +34,35 @@ const EventActions = ({ event }) => {
   const navigation = useNavigation();
   const [statusAction, setStatusAction] = useState(null);
   const [isDeleting, setIsDeleting] = useState(false);
-  const openForm = (params) =>
-    navigation.navigate('EditorForm', { recordType: 'event', ...params });
+
+  const openRescheduleForm = () =>
+    navigation.navigate('EditorForm', {
+      recordType: 'event',
+      intent: 'reschedule',
+      record: event,
+      values: buildRescheduleValues(event),
+    });
+
+  // After the copy is published, the original's screen would be mistaken for the copy's.
+  const openDuplicateForm = () =>
+    navigation.replace('EditorForm', {
+      recordType: 'event',
+      intent: 'duplicate',
+      values: buildDuplicateValues(event),
+    });
 
   return (
     <>
       {getEditorStatus(event) !== 'past' && (
         <Card isList>
-          <EventActionRow
-            action="reschedule"
-            onPress={() =>
-              openForm({
-                intent: 'reschedule',
-                record: event,
-                values: buildRescheduleValues(event),
-              })
-            }
-          />
+          <EventActionRow action="reschedule" onPress={openRescheduleForm} />
           {listStatusActions(event).map((action) => (
             <EventActionRow key={action} action={action} onPress={() => setStatusAction(action)} />
           ))}
         </Card>
       )}
       <Card isList>
-        <EventActionRow
-          action="duplicate"
-          onPress={() => openForm({ intent: 'duplicate', values: buildDuplicateValues(event) })}
-        />
+        <EventActionRow action="duplicate" onPress={openDuplicateForm} />
         <EventActionRow action="delete" onPress={() => setIsDeleting(true)} />
       </Card>
       {statusAction && (

@@ -9,6 +9,8 @@ import ActionRow from './ActionRow';
 
 const STATE_COLORS = { succeeded: 'success', pending: 'warning', failed: 'danger' };
 
+const lowerFirstLetter = (text) => text[0].toLowerCase() + text.slice(1);
+
 const getFeedState = ({ failureCode, lastSucceededAt }) => {
   if (failureCode) {
     return 'failed';
@@ -26,7 +28,7 @@ const FeedStatusRow = ({ feedStatus }) => {
   const cause =
     failureCode && t([`editor.feed.causes.${failureCode}`, 'editor.feed.causes.unknown']);
   const lastSuccess = lastSucceededAt
-    ? t('editor.feed.lastSuccess', { age: formatAge(lastSucceededAt, now).toLowerCase() })
+    ? t('editor.feed.lastSuccess', { age: lowerFirstLetter(formatAge(lastSucceededAt, now)) })
     : t('editor.feed.noSuccess');
   const closeSheet = () => setIsOpen(false);
 

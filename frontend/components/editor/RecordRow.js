@@ -50,7 +50,7 @@ const RecordRow = ({ recordType, record, onDelete }) => {
             <AppText variant="title" maxLineCount={3}>
               {title}
             </AppText>
-            <AppText variant="caption" color="textSecondary" maxLineCount={1}>
+            <AppText variant="caption" color="textSecondary" maxLineCount={2}>
               {detail}
             </AppText>
           </Column>

@@ -1,6 +1,6 @@
 import { COUNTRIES, buildCountrySortKey } from '@estruendo/common/countries';
 import { compareStrings } from '@estruendo/common/text';
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatCountry } from '../../utils/catalogueText';
 import SelectField from '../ui/SelectField';
@@ -14,7 +14,7 @@ const buildOptions = (language) =>
 
 const CountryField = (props) => {
   const { t, i18n } = useTranslation();
-  const [options] = useState(() => buildOptions(i18n.language));
+  const options = useMemo(() => buildOptions(i18n.language), [i18n.language]);
   return (
     <SelectField
       label={t('filters.country')}

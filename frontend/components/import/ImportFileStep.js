@@ -44,19 +44,20 @@ const ImportFileStep = ({ recordType, csvImport }) => {
   const { t } = useTranslation();
   const columns = Object.values(IMPORT_COLUMNS[recordType]).filter((column) => !column.replaces);
   const footer = (
-    <>
+    <Column gap="xs">
       <Button
         icon="document-attach-outline"
         title={t('csvImport.pickFile')}
         onPress={csvImport.pickFile}
       />
       <Button
-        variant="outline"
+        variant="text"
+        isCompact
         icon="share-outline"
         title={t('csvImport.shareTemplate')}
         onPress={csvImport.shareTemplate}
       />
-    </>
+    </Column>
   );
 
   return (

@@ -4,6 +4,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getImportErrorMessage, isRetriableError } from '../../utils/editor/importProblems';
 import { RECORD_ARTWORK } from '../editor/recordArtwork';
 import Button from '../ui/Button';
+import Column from '../ui/Column';
 import ConnectionNotice from '../ui/ConnectionNotice';
 import ScrollContent from '../ui/ScrollContent';
 import StateView from '../ui/StateView';
@@ -50,17 +51,25 @@ const ImportResultStep = ({ recordType, csvImport }) => {
       action: { title: getText('open'), onPress: openRecords },
     };
   };
-  const stateProps = getStateProps();
+  const { action, ...stateProps } = getStateProps();
   useAnnouncement(stateProps.title);
 
+  const footer = (
+    <Column gap="xs">
+      <Button {...action} />
+      {!isImporting && (
+        <Button
+          variant="text"
+          isCompact
+          title={t('csvImport.pickAnotherFile')}
+          onPress={pickFile}
+        />
+      )}
+    </Column>
+  );
+
   return (
-    <ScrollContent
-      footer={
-        !isImporting && (
-          <Button variant="outline" title={t('csvImport.pickAnotherFile')} onPress={pickFile} />
-        )
-      }
-    >
+    <ScrollContent footer={footer}>
       <ConnectionNotice message={t('editor.needsConnection')} />
       <StateView artwork={RECORD_ARTWORK[recordType]} {...stateProps} />
     </ScrollContent>

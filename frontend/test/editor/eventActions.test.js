@@ -96,6 +96,17 @@ test('duplicating an event creates the next date under another id', async () => 
   ]);
 });
 
+test('publishing a duplicate returns to the list, not to the original', async () => {
+  await renderEventList({ saveEvent: buildTestEvent({ id: 'copy' }) });
+  await pressControl(/^Gira Hierro y Ceniza, /);
+  await pressControl(/^Duplicar/);
+  await pickDateTime('Fecha', '2027-03-06');
+
+  await pressControl('Publicar evento');
+
+  expect(screen.getByRole('button', { name: 'Añadir un evento' })).toBeOnTheScreen();
+});
+
 test('a country with several time zones offers them by name', async () => {
   const { backend } = await renderEventActions();
   await pressControl('Editar evento');

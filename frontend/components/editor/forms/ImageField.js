@@ -22,7 +22,7 @@ const ImageField = ({ label, error, value, onChange }) => {
     <Button
       variant="outline"
       isCompact
-      icon="image-outline"
+      icon={value ? undefined : 'image-outline'}
       title={t(value ? 'editor.image.replace' : 'editor.image.upload')}
       isLoading={isUploading}
       onPress={replaceImage}
