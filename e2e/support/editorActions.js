@@ -106,7 +106,6 @@ module.exports = {
   getTextField,
   fillTextFields,
   selectOption,
-  pickDateTime,
   chooseFile,
   fillEventForm,
   publishEvent,
