@@ -6,24 +6,20 @@ import AppText from '../ui/AppText';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
 import Poster from '../ui/Poster';
-import PosterText from '../ui/PosterText';
 import Row from '../ui/Row';
+import TileTitle, { TILE_PADDING } from '../ui/TileTitle';
 import Touchable from '../ui/Touchable';
 
 const POSTER_HEIGHT_RATIO = 0.42;
 const VERSUS_TOP_RATIO = 0.13;
 const VERSUS_SIZE = 52;
-// The screen width that each letter of a word needs to fit in half of it, as a `headline`.
-const HEADLINE_WIDTH_PER_LETTER = 36;
 
 /** A band's poster. Its text starts below the VS badge, however long the name is. */
 const Contender = ({ band, isSelected, versusTop, onSelect }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale, isLargeText } = useTheme();
-  const { width, height } = useWindowDimensions();
-  const maxWordLength = width / (HEADLINE_WIDTH_PER_LETTER * fontScale);
-  const hasLongWord = band.name.split(' ').some((word) => word.length > maxWordLength);
+  const { isLargeText } = useTheme();
+  const { height } = useWindowDimensions();
   return (
     <Column isFlexible>
       <Touchable
@@ -47,11 +43,10 @@ const Contender = ({ band, isSelected, versusTop, onSelect }) => {
               </AppText>
             </Row>
           )}
-          <PosterText
-            title={band.name}
-            titleVariant={hasLongWord ? 'section' : 'headline'}
-            detail={formatCountry(band.country)}
-          />
+          <TileTitle title={band.name} variant="headline" />
+          <AppText variant="caption" color="onArtwork">
+            {formatCountry(band.country)}
+          </AppText>
         </Poster>
         {isSelected && <View style={styles.selection} />}
       </Touchable>
@@ -93,7 +88,7 @@ const BattlePair = ({ battle: { bandA, bandB }, winnerId, onSelect }) => {
 const useStyles = createUseStyles((colors) => ({
   pair: { alignItems: 'stretch', gap: SPACING.md / 2 },
   contender: { flexGrow: 1 },
-  content: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
+  content: { paddingHorizontal: TILE_PADDING },
   selection: {
     position: 'absolute',
     inset: 0,

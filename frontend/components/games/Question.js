@@ -1,24 +1,31 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_HEIGHTS, SPACING, useTheme } from '../../theme';
 import AppText from '../ui/AppText';
 import Column from '../ui/Column';
-import Row from '../ui/Row';
 import FadeIn from '../ui/FadeIn';
+import Row from '../ui/Row';
+
+// Past either limit, a full-size question would push its last options off the screen.
+const MAX_FULL_SIZE_TEXT_LENGTH = 80;
+const MIN_FULL_SIZE_SCREEN_HEIGHT = 700;
 
 /** A question's `text` above its options, `children`. `accessory` goes beside `overline`. */
 const Question = ({ overline, accessory, text, children }) => {
   const { isLargeText } = useTheme();
+  const { height } = useWindowDimensions();
+  const isCompact = text.length > MAX_FULL_SIZE_TEXT_LENGTH || height < MIN_FULL_SIZE_SCREEN_HEIGHT;
+  const variant = isCompact ? 'quote' : 'question';
   useAnnouncement(text);
   return (
-    <FadeIn style={styles.question}>
+    <FadeIn style={{ gap: isCompact ? SPACING.sm : SPACING.lg }}>
       <Row gap="sm" style={styles.header}>
         <AppText variant="overline" color="accent">
           {overline}
         </AppText>
         {accessory}
       </Row>
-      <AppText variant={isLargeText ? 'button' : 'question'} role="heading">
+      <AppText variant={isLargeText ? 'button' : variant} role="heading">
         {text}
       </AppText>
       <Column gap="md" style={styles.options}>
@@ -29,7 +36,6 @@ const Question = ({ overline, accessory, text, children }) => {
 };
 
 const styles = StyleSheet.create({
-  question: { gap: SPACING.lg },
   header: {
     flexWrap: 'wrap',
     alignContent: 'center',

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme';
-import AppText from './AppText';
 import Poster from './Poster';
+import TileTitle, { TILE_PADDING } from './TileTitle';
 import Touchable from './Touchable';
 
 const PosterTile = ({ title, artwork, onPress }) => (
@@ -13,25 +13,14 @@ const PosterTile = ({ title, artwork, onPress }) => (
       style={styles.tile}
       contentStyle={styles.content}
     >
-      {/* A line per word at most: a word wider than the tile shrinks instead of breaking. */}
-      <AppText
-        variant="section"
-        color="onArtwork"
-        adjustsFontSizeToFit
-        style={styles.title}
-        numberOfLines={title.split(' ').length}
-      >
-        {title}
-      </AppText>
+      <TileTitle title={title} variant="section" />
     </Poster>
   </Touchable>
 );
 
 const styles = StyleSheet.create({
-  // With a fixed line height, iOS can shrink a text that fits to 4 points.
-  title: { lineHeight: undefined },
   tile: { flexGrow: 1 },
-  content: { paddingLeft: 10, paddingRight: 2, paddingBottom: SPACING.sm },
+  content: { paddingHorizontal: TILE_PADDING, paddingBottom: SPACING.sm },
 });
 
 export default PosterTile;
