@@ -37,6 +37,10 @@ module.exports = [
   buildFailureScene('failed', { status: 502, code: 'aiFailed' }),
   buildFailureScene('limit', { status: 429, code: 'dailyLimitReached' }),
   {
+    ...buildFailureScene('failed-twice', { status: 502, code: 'aiFailed' }),
+    show: chainSteps(askAboutDates, sendQuestion('¿Cuál es su mejor disco?')),
+  },
+  {
     name: 'too-long',
     prepare: signInWithHistory,
     show: fillField('Pregunta sobre música', 'Más doble bombo. '.repeat(30)),

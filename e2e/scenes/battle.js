@@ -43,4 +43,7 @@ module.exports = [
   },
   { name: 'no-rival', path, prepare: serveBattle(() => ({ bandB: null })) },
   { name: 'loading', path, prepare: (app) => app.delayOperation('getBattle') },
+  { name: 'empty', path, prepare: serveBattle(() => ({ bandA: null, bandB: null })) },
+  { name: 'error', path, prepare: (app) => app.failOperation('getBattle') },
+  { name: 'offline', path, prepare: (app) => app.goOffline() },
 ];

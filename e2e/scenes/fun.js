@@ -38,6 +38,8 @@ module.exports = [
     show: goOfflineWhenIdle,
   },
   { name: 'quote-empty', path: '/quote', prepare: serveQuote(null) },
+  { name: 'quote-loading', path: '/quote', prepare: (app) => app.delayOperation('getQuote') },
+  { name: 'quote-error', path: '/quote', prepare: (app) => app.failOperation('getQuote') },
   {
     name: 'test-question',
     path: '/tests/whichBand',

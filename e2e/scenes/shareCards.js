@@ -1,3 +1,5 @@
+const { storeSetlist } = require('../support/aiSteps');
+const { createMember } = require('../support/backend');
 const { LONG_QUOTE, SHORT_QUESTIONS } = require('../support/gameRecords');
 const {
   captureShare,
@@ -5,7 +7,7 @@ const {
   playTriviaRound,
   signInAsPlayer,
 } = require('../support/gameSteps');
-const { chainSteps } = require('../support/sceneSteps');
+const { chainSteps, pressControl } = require('../support/sceneSteps');
 
 /** Presses the share button `name`, then replaces the app with the picture that it shared. */
 const showSharedImage = (name) => async (app) => {
@@ -15,6 +17,17 @@ const showSharedImage = (name) => async (app) => {
     root.insertAdjacentHTML('afterend', `<img src="${url}" width="100%">`);
   }, imageDataUrl);
 };
+
+const buildSetlistScene = (name, songCount) => ({
+  name,
+  path: '/setlists',
+  prepare: async (app) => {
+    const account = await createMember();
+    await storeSetlist(account, { songCount });
+    await app.signIn(account);
+  },
+  show: chainSteps(pressControl(/^Noche perfecta/), showSharedImage('Compartir setlist')),
+});
 
 module.exports = [
   {
@@ -44,6 +57,8 @@ module.exports = [
     prepare: (app) => app.replaceResponse('getQuote', LONG_QUOTE),
     show: showSharedImage('Compartir'),
   },
+  buildSetlistScene('setlist', 7),
+  buildSetlistScene('long-setlist', 25),
   { name: 'event', path: '/events/cumbre-de-acero', show: showSharedImage('Compartir evento') },
   { name: 'band', path: '/bands/yunque-negro', show: showSharedImage('Compartir banda') },
 ];

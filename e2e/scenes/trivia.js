@@ -39,6 +39,7 @@ module.exports = [
     show: (app) => playTriviaRound(app, SHORT_QUESTIONS, [3, 6, 9]),
   },
   { name: 'leave', path, show: chainSteps(startRound, pressControl('Cerrar')) },
+  { name: 'loading', path, prepare: (app) => app.delayOperation('getTriviaQuestions') },
   { name: 'empty', path, prepare: serveQuestions([]) },
   {
     name: 'offline',
