@@ -6,6 +6,7 @@ import { useScrollToResult } from '../games/useScrollToResult';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
+import DoubleTapGuard from '../ui/DoubleTapGuard';
 import Notice from '../ui/Notice';
 import OfflineBanner from '../ui/OfflineBanner';
 import ScrollContent from '../ui/ScrollContent';
@@ -51,7 +52,9 @@ const BattleRound = ({ battle, onNext }) => {
           {t('battle.question')}
         </AppText>
       </Column>
-      <BattlePair battle={battle} winnerId={result?.winnerId} onSelect={selectBand} />
+      <DoubleTapGuard isActive={Boolean(result)}>
+<BattlePair battle={battle} winnerId={result?.winnerId} onSelect={selectBand} />
+</DoubleTapGuard>
       {result ? (
         <Column gap="lg" onLayout={scrollToResult}>
           <VoteTotals battle={battle} totals={result.totals} winnerId={result.winnerId} />

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_HEIGHTS, SPACING, useTheme } from '../../theme';
 import AppText from '../ui/AppText';
-import Column from '../ui/Column';
+import DoubleTapGuard from '../ui/DoubleTapGuard';
 import FadeIn from '../ui/FadeIn';
 import Row from '../ui/Row';
 
@@ -28,9 +28,9 @@ const Question = ({ overline, accessory, text, children }) => {
       <AppText variant={isLargeText ? 'button' : variant} role="heading">
         {text}
       </AppText>
-      <Column gap="md" style={styles.options}>
+      <DoubleTapGuard gap="md" style={styles.options}>
         {children}
-      </Column>
+      </DoubleTapGuard>
     </FadeIn>
   );
 };

@@ -7,6 +7,7 @@ import ShareCardScreen from '../sharing/ShareCardScreen';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
 import ConfirmSheet from '../ui/ConfirmSheet';
+import DoubleTapGuard from '../ui/DoubleTapGuard';
 import Row from '../ui/Row';
 
 const TestResult = ({ result, onRepeat }) => {
@@ -30,9 +31,9 @@ const TestResult = ({ result, onRepeat }) => {
     : { icon: 'bookmark-outline', title: t('actions.save'), onPress: saveResult };
   const actions = (
     <Row isStackable>
-      <Column isFlexible>
-        <Button variant="outline" {...storageAction} />
-      </Column>
+      <DoubleTapGuard isFlexible isActive={isSaved}>
+<Button variant="outline" {...storageAction} />
+</DoubleTapGuard>
       <Column isFlexible>
         <Button
           variant="outline"

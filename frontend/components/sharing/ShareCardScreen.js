@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useShareCard } from '../../hooks/useShareCard';
-import FadeIn from '../ui/FadeIn';
 import Button from '../ui/Button';
+import DoubleTapGuard from '../ui/DoubleTapGuard';
+import FadeIn from '../ui/FadeIn';
 import Screen from '../ui/Screen';
 import ScrollContent from '../ui/ScrollContent';
 import StackHeader from '../ui/StackHeader';
@@ -13,10 +14,10 @@ const ShareCardScreen = ({ title, share, shareTitle, actions, children }) => {
   const shareCard = useShareCard();
   useAnnouncement(`${share.card.overline}: ${share.card.title}`);
   const footer = (
-    <>
+    <DoubleTapGuard gap="md">
       <Button icon="share-outline" title={shareTitle} onPress={() => shareCard(share)} />
       {actions}
-    </>
+    </DoubleTapGuard>
   );
   return (
     <Screen>

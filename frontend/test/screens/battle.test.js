@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { neverRespond, refuseWith } from '../support/fakeBackend';
-import { buildTestBattle, completeSignIn, resumeAppAt } from '../support/gameSupport';
+import { buildTestBattle, completeSignIn, doubleTapControls, resumeAppAt } from '../support/gameSupport';
 import { pressControl, renderApp } from '../support/renderApp';
 import { TEST_ACCOUNT_ID } from '../support/testRecords';
 
@@ -66,6 +66,14 @@ test('a vote that the server refuses as repeated leaves the totals', async () =>
 
   expect(screen.getAllByText('Ya has votado hoy')[0]).toBeVisible();
   expect(screen.getByLabelText(TOTALS_BEFORE_VOTE)).toBeOnTheScreen();
+});
+
+test('a double tap on a band is not refused as a repeated vote', async () => {
+  await renderBattle();
+
+  await doubleTapControls('Votar por Yunque Negro', 'Votar por Yunque Negro');
+
+  expect(screen.queryByText('Ya has votado hoy')).toBeNull();
 });
 
 test('a pair with hasVotedToday opens on its result', async () => {

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { ARTWORK } from '../../theme/artwork';
 import { buildTestResultShare } from '../../utils/testResultShare';
 import { neverRespond, refuseWith } from '../support/fakeBackend';
-import { completePersonalityTest, completeSignIn } from '../support/gameSupport';
-import { pressControl, renderApp } from '../support/renderApp';
+import { completePersonalityTest, completeSignIn, doubleTapControls } from '../support/gameSupport';
+import { pressControl, renderApp, settleApp } from '../support/renderApp';
 import { TEST_ACCOUNT_ID, buildPage } from '../support/testRecords';
 
 const buildSavedResult = (resultKey) => ({
@@ -15,8 +15,12 @@ const buildSavedResult = (resultKey) => ({
   createdAt: '2027-01-05T18:00:00.000Z',
 });
 
-const renderTest = (responses, path = 'tests/style') =>
-  renderApp({ path, accountId: TEST_ACCOUNT_ID, responses });
+const renderTest = async (responses, path = 'tests/style') => {
+const app = await renderApp({ path, accountId: TEST_ACCOUNT_ID, responses });
+// Outlasts the first question's DoubleTapGuard.
+await settleApp();
+return app;
+};
 
 test('each of the 16 results has its own artwork', () => {
   const artworkNames = Object.entries(PERSONALITY_TESTS).flatMap(([testType, { resultKeys }]) =>
@@ -47,6 +51,23 @@ test('a changed answer replaces the earlier one in the saved result', async () =
   expect(backend.getInputs('saveTestResult')).toMatchObject([
     { testType: 'style', answers: [1, 1, 1, 1, 1, 1, 1, 1] },
   ]);
+});
+
+test('a double tap on an option answers one question', async () => {
+  await renderTest();
+
+  await doubleTapControls(/^En primera fila/, /^Alzo la llave/, 'radio');
+
+  expect(screen.getByText('Pregunta 2 de 8')).toBeVisible();
+});
+
+test('a double tap on "Guardar" does not offer to delete the result', async () => {
+  await renderTest({ saveTestResult: neverRespond });
+  await completePersonalityTest(1);
+
+  await doubleTapControls('Guardar', 'Eliminar');
+
+  expect(screen.queryByText('¿Eliminar este resultado?')).toBeNull();
 });
 
 test('"Repetir" starts again without answers', async () => {
@@ -102,6 +123,13 @@ test('Profile lists three results, and those of every page after "Ver todos"', a
   expect(screen.queryByText('Doom metal')).toBeNull();
 
   await pressControl('Ver todos: Tus tests');
+
+  expect(screen.getByText('Doom metal')).toBeVisible();
+});
+
+test('a saved result opens from Profile', async () => {
+  await renderTest({ listTestResults: buildPage([buildSavedResult('doomMetal')]) }, 'profile');
+
   await pressControl(/^Doom metal/);
 
   expect(screen.getByText(/^Tú no llegas tarde/)).toBeOnTheScreen();

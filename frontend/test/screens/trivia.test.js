@@ -6,6 +6,8 @@ import {
   answerEveryQuestion,
   buildTestQuestions,
   completeSignIn,
+  doubleTapControls,
+  playToLastAnswer,
   resumeAppAt,
 } from '../support/gameSupport';
 import { advanceTime, pressControl, renderApp, settleApp } from '../support/renderApp';
@@ -158,6 +160,15 @@ test('a round that ends offline at 23:58 in Bogotá is sent the next day with th
   expect(requests).toHaveLength(1);
   expect(requests[0].input.finishedAt).toMatch(/^2027-02-11T04:58/);
   expect(requests[0].headers['X-Time-Zone']).toBe('America/Bogota');
+});
+
+test('a double tap on "Ver resultado" stays on the summary', async () => {
+  await startRound();
+  await playToLastAnswer();
+
+  await doubleTapControls('Ver resultado', 'Jugar otra ronda');
+
+  expect(screen.getByRole('heading', { name: '10/10' })).toBeOnTheScreen();
 });
 
 test('the summary says so when the server refuses the round', async () => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pressControl, settleApp } from './renderApp';
+import { advanceTime, pressControl, settleApp } from './renderApp';
 import { TEST_ACCOUNT_ID, buildTestBand } from './testRecords';
 
 /** Ten questions, `<prefix> 1` to `<prefix> 10`, whose correct option is "Zaragoza". */
@@ -41,9 +41,17 @@ export const answerEveryQuestion = async () => {
 
 export const completePersonalityTest = async (optionIndex) => {
   for (let index = 0; index < 8; index += 1) {
+    await settleApp();
     fireEvent.press(screen.getAllByRole('radio')[optionIndex]);
   }
   await settleApp();
+};
+
+/** Presses `firstName`, then `secondName` within the interval of a double tap. */
+export const doubleTapControls = async (firstName, secondName, role = 'button') => {
+  fireEvent.press(screen.getByRole(role, { name: firstName }));
+  await advanceTime(150);
+  await pressControl(secondName, role);
 };
 
 /** Signs in while the SignIn screen is open, without its form. */
