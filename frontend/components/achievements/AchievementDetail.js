@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useShareCard } from '../../hooks/useShareCard';
-import { SPACING } from '../../theme';
+import { SPACING, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/catalogueText';
 import { formatInstant } from '../../utils/dates';
 import AppText from '../ui/AppText';
+import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import IconButton from '../ui/IconButton';
@@ -18,6 +19,7 @@ import { ACHIEVEMENT_CONFIG } from './achievementConfig';
 const AchievementDetail = ({ achievement: { kind, earnedAt, progress } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const shareCard = useShareCard();
   const { artwork, route } = ACHIEVEMENT_CONFIG[kind];
   const { title, requirement, shareText } = t(`achievements.kinds.${kind}`, {
@@ -41,6 +43,19 @@ const AchievementDetail = ({ achievement: { kind, earnedAt, progress } }) => {
       },
     });
 
+  const action = earnedAt
+    ? {
+        variant: 'primary',
+        icon: 'share-outline',
+        label: t('achievements.share'),
+        onPress: shareAchievement,
+      }
+    : {
+        icon: 'arrow-forward',
+        label: t('achievements.earn', { title }),
+        onPress: () => navigation.navigate(...route),
+      };
+
   return (
     <Card>
       <Row isStackable>
@@ -50,19 +65,10 @@ const AchievementDetail = ({ achievement: { kind, earnedAt, progress } }) => {
           </AppText>
           <RowText title={title} detail={requirement} />
         </Column>
-        {earnedAt ? (
-          <IconButton
-            variant="primary"
-            icon="share-outline"
-            label={t('achievements.share')}
-            onPress={shareAchievement}
-          />
+        {isLargeText ? (
+          <Button isCompact title={action.label} {...action} />
         ) : (
-          <IconButton
-            icon="arrow-forward"
-            label={t('achievements.earn', { title })}
-            onPress={() => navigation.navigate(...route)}
-          />
+          <IconButton {...action} />
         )}
       </Row>
     </Card>

@@ -53,8 +53,8 @@ const BattleRound = ({ battle, onNext }) => {
         </AppText>
       </Column>
       <DoubleTapGuard isActive={Boolean(result)}>
-<BattlePair battle={battle} winnerId={result?.winnerId} onSelect={selectBand} />
-</DoubleTapGuard>
+        <BattlePair battle={battle} winnerId={result?.winnerId} onSelect={selectBand} />
+      </DoubleTapGuard>
       {result ? (
         <Column gap="lg" onLayout={scrollToResult}>
           <VoteTotals battle={battle} totals={result.totals} winnerId={result.winnerId} />

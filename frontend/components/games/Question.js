@@ -1,20 +1,19 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { MIN_HEIGHTS, SPACING, useTheme } from '../../theme';
 import AppText from '../ui/AppText';
 import DoubleTapGuard from '../ui/DoubleTapGuard';
 import FadeIn from '../ui/FadeIn';
 import Row from '../ui/Row';
 
-// Past either limit, a full-size question would push its last options off the screen.
+// At full size, a longer question would push its last options off the screen.
 const MAX_FULL_SIZE_TEXT_LENGTH = 80;
-const MIN_FULL_SIZE_SCREEN_HEIGHT = 700;
 
 /** A question's `text` above its options, `children`. `accessory` goes beside `overline`. */
 const Question = ({ overline, accessory, text, children }) => {
   const { isLargeText } = useTheme();
-  const { height } = useWindowDimensions();
-  const isCompact = text.length > MAX_FULL_SIZE_TEXT_LENGTH || height < MIN_FULL_SIZE_SCREEN_HEIGHT;
+  const isCompact = useIsShortScreen() || text.length > MAX_FULL_SIZE_TEXT_LENGTH;
   const variant = isCompact ? 'quote' : 'question';
   useAnnouncement(text);
   return (

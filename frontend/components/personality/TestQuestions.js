@@ -2,8 +2,9 @@ import { PERSONALITY_TESTS } from '@estruendo/common/personalityTests';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAdapters } from '../../hooks/useServices';
-import { RADII } from '../../theme';
+import { RADII, useTheme } from '../../theme';
 import DiscardChangesGuard from '../form/DiscardChangesGuard';
 import AnswerOption from '../games/AnswerOption';
 import Question from '../games/Question';
@@ -19,6 +20,8 @@ const SELECTED_MARK = { icon: 'checkmark-circle', color: 'accent' };
 const TestQuestions = ({ testType, onFinish }) => {
   const { t } = useTranslation();
   const { device } = useAdapters();
+  const { isLargeText } = useTheme();
+  const hasArtwork = !useIsShortScreen() && !isLargeText;
   const [answers, setAnswers] = useState([]);
   const [questionIndex, setQuestionIndex] = useState(0);
   const { questions } = PERSONALITY_TESTS[testType];
@@ -52,7 +55,7 @@ const TestQuestions = ({ testType, onFinish }) => {
     <Screen>
       <QuestionHeader questionIndex={questionIndex} questionCount={questions.length} />
       <ScrollContent key={questionIndex} gap="sm" footer={previousButton}>
-        <Artwork recordId={questions[questionIndex].id} style={styles.artwork} />
+        {hasArtwork && <Artwork recordId={questions[questionIndex].id} style={styles.artwork} />}
         <Question overline={t(`${testType}.title`)} text={text}>
           {options.map((option, index) => (
             <AnswerOption

@@ -32,8 +32,8 @@ const TestResult = ({ result, onRepeat }) => {
   const actions = (
     <Row isStackable>
       <DoubleTapGuard isFlexible isActive={isSaved}>
-<Button variant="outline" {...storageAction} />
-</DoubleTapGuard>
+        <Button variant="outline" {...storageAction} />
+      </DoubleTapGuard>
       <Column isFlexible>
         <Button
           variant="outline"

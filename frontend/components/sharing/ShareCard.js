@@ -20,6 +20,7 @@ const ShareCard = ({
   titleVariant = 'display',
   body,
   isCentered = false,
+  isCompact = false,
   onLogoDisplay,
   style,
   children,
@@ -30,7 +31,7 @@ const ShareCard = ({
       <Poster
         image={image}
         minHeight={SHARE_CARD_SIZE.minHeight}
-        fadeHeight={104}
+        fadeHeight={isCompact ? 28 : 104}
         style={style}
         contentStyle={[styles.content, isCentered && styles.centered]}
       >

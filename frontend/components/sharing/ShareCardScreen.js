@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useShareCard } from '../../hooks/useShareCard';
 import Button from '../ui/Button';
 import DoubleTapGuard from '../ui/DoubleTapGuard';
@@ -12,6 +13,7 @@ import ShareCard from './ShareCard';
 /** A game's outcome: the card of `share`, then `children`, the share button and `actions`. */
 const ShareCardScreen = ({ title, share, shareTitle, actions, children }) => {
   const shareCard = useShareCard();
+  const isShortScreen = useIsShortScreen();
   useAnnouncement(`${share.card.overline}: ${share.card.title}`);
   const footer = (
     <DoubleTapGuard gap="md">
@@ -24,7 +26,7 @@ const ShareCardScreen = ({ title, share, shareTitle, actions, children }) => {
       <StackHeader isClose title={title} />
       <ScrollContent gap="md" footer={footer}>
         <FadeIn style={styles.frame}>
-          <ShareCard {...share.card} style={styles.card} />
+          <ShareCard {...share.card} isCompact={isShortScreen} style={styles.card} />
         </FadeIn>
         {children}
       </ScrollContent>

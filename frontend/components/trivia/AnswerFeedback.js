@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { SPACING } from '../../theme';
+import { SCREEN_PADDING, SPACING, useTheme } from '../../theme';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import { OUTCOME_MARKS } from './outcomeMarks';
 
 const AnswerFeedback = ({ question, outcome, onLayout }) => {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const { options, correctIndex, explanation } = question;
   const title = t(`trivia.outcomes.${outcome}`);
   const solution = outcome !== 'correct' && t('trivia.solution', { option: options[correctIndex] });
   useAnnouncement([title, solution, explanation].filter(Boolean).join('. '));
   return (
-    <Card style={styles.card} onLayout={onLayout}>
+    <Card style={[styles.card, isLargeText && styles.fullWidth]} onLayout={onLayout}>
       <AppText variant="section" color={OUTCOME_MARKS[outcome].color}>
         {title}
       </AppText>
@@ -25,6 +26,7 @@ const AnswerFeedback = ({ question, outcome, onLayout }) => {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, marginTop: 'auto', marginBottom: -SPACING.lg },
+  fullWidth: { marginHorizontal: -SCREEN_PADDING, paddingHorizontal: SCREEN_PADDING },
 });
 
 export default AnswerFeedback;

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { neverRespond, refuseWith } from '../support/fakeBackend';
-import { buildTestBattle, completeSignIn, doubleTapControls, resumeAppAt } from '../support/gameSupport';
+import {
+  buildTestBattle,
+  completeSignIn,
+  doubleTapControls,
+  resumeAppAt,
+} from '../support/gameSupport';
 import { pressControl, renderApp } from '../support/renderApp';
 import { TEST_ACCOUNT_ID } from '../support/testRecords';
 

@@ -16,10 +16,10 @@ const buildSavedResult = (resultKey) => ({
 });
 
 const renderTest = async (responses, path = 'tests/style') => {
-const app = await renderApp({ path, accountId: TEST_ACCOUNT_ID, responses });
-// Outlasts the first question's DoubleTapGuard.
-await settleApp();
-return app;
+  const app = await renderApp({ path, accountId: TEST_ACCOUNT_ID, responses });
+  // Outlasts the first question's DoubleTapGuard.
+  await settleApp();
+  return app;
 };
 
 test('each of the 16 results has its own artwork', () => {
