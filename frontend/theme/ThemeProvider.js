@@ -4,7 +4,7 @@ import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-na
 import { usePreference } from '../hooks/usePreference';
 import { useAdapters } from '../hooks/useServices';
 import { COLORS } from './colors';
-import { LARGE_TEXT_FONT_SCALE } from './metrics';
+import { EXTRA_LARGE_TEXT_FONT_SCALE, LARGE_TEXT_FONT_SCALE } from './metrics';
 import { ThemeContext } from './useTheme';
 
 const useIsMotionReduced = () => {
@@ -38,6 +38,7 @@ const ThemeProvider = ({ children }) => {
       colors: COLORS[scheme],
       fontScale,
       isLargeText: fontScale >= LARGE_TEXT_FONT_SCALE,
+      isExtraLargeText: fontScale >= EXTRA_LARGE_TEXT_FONT_SCALE,
       isMotionReduced,
     }),
     [scheme, fontScale, isMotionReduced],

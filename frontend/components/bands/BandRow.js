@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { SPACING, useTheme } from '../../theme';
 import { formatGenres, joinDetails } from '../../utils/catalogueText';
 import FavouriteButton from '../favourites/FavouriteButton';
 import Avatar from '../ui/Avatar';
@@ -11,8 +12,9 @@ export const BAND_IMAGE_SIZE = 52;
 /** `detail` follows the genres. By default a tap opens the band and `action` is its heart. */
 const BandRow = ({ band, detail = band.city, action, onPress }) => {
   const navigation = useNavigation();
+  const { isExtraLargeText } = useTheme();
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={isExtraLargeText && styles.stackedRow}>
       <ListRow
         leading={<Avatar imageUrl={band.imageUrl} recordId={band.id} size={BAND_IMAGE_SIZE} />}
         title={band.name}
@@ -27,7 +29,13 @@ const BandRow = ({ band, detail = band.city, action, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, paddingVertical: 6 },
+  stackedRow: {
+    flexDirection: 'column',
+    alignItems: 'flex-start',
+    gap: 0,
+    paddingBottom: SPACING.xl,
+  },
+  summary: { width: '100%', flexShrink: 1, paddingVertical: 6 },
 });
 
 export default BandRow;

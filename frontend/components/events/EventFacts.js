@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useExternalActions } from '../../hooks/useExternalActions';
 import { useToday } from '../../hooks/useNow';
 import { MIN_HEIGHTS, RADII, createUseStyles, useTheme } from '../../theme';
@@ -8,8 +8,11 @@ import { formatEventTime, formatLongEventDate, formatShortEventDate } from '../.
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
+import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import RowText from '../ui/RowText';
+
+const MIN_WIDTH_WITH_BUTTON_TITLE = 360;
 
 const Fact = ({ icon, title, detail, color, children }) => {
   const styles = useStyles();
@@ -27,10 +30,32 @@ const Fact = ({ icon, title, detail, color, children }) => {
   );
 };
 
+const CalendarButton = ({ event }) => {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const { addToCalendar } = useExternalActions();
+  const props = {
+    icon: 'add',
+    label: t('events.addToCalendar'),
+    onPress: () => addToCalendar(event),
+  };
+  if (!isLargeText && width / fontScale < MIN_WIDTH_WITH_BUTTON_TITLE) {
+    return <IconButton {...props} />;
+  }
+  return (
+    <Button
+      variant="subtle"
+      isCompact
+      title={isLargeText ? props.label : t('events.add')}
+      {...props}
+    />
+  );
+};
+
 const DateFact = ({ event }) => {
   const { t } = useTranslation();
   const today = useToday();
-  const { addToCalendar } = useExternalActions();
   const previousDate = t('events.previousDate', { date: formatShortEventDate(event) });
 
   if (event.status === 'postponed') {
@@ -59,16 +84,7 @@ const DateFact = ({ event }) => {
       title={formatLongEventDate(event, today)}
       detail={t('events.localTime', { time: formatEventTime(event), city: event.city })}
     >
-      {event.status === 'scheduled' && (
-        <Button
-          variant="subtle"
-          isCompact
-          icon="add"
-          title={t('events.add')}
-          label={t('events.addToCalendar')}
-          onPress={() => addToCalendar(event)}
-        />
-      )}
+      {event.status === 'scheduled' && <CalendarButton event={event} />}
     </Fact>
   );
 };

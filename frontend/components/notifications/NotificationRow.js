@@ -30,7 +30,7 @@ const APPEARANCES = {
 const NotificationRow = ({ notification, now }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isExtraLargeText } = useTheme();
   const { showInfo } = useToast();
   const openNotification = useOpenNotification();
   const { id, kind, isRead, eventId, imageUrl, createdAt } = notification;
@@ -51,7 +51,12 @@ const NotificationRow = ({ notification, now }) => {
     <Touchable
       label={labelParts.filter(Boolean).join(', ')}
       onPress={handlePress}
-      style={[styles.row, !isRead && styles.unreadRow, isLargeText && styles.stackedRow]}
+      style={[
+        styles.row,
+        !isRead && styles.unreadRow,
+        isLargeText && styles.stackedRow,
+        isExtraLargeText && styles.wideRow,
+      ]}
     >
       <View>
         <Artwork
@@ -105,6 +110,7 @@ const useStyles = createUseStyles((colors) => ({
   },
   unreadRow: { backgroundColor: colors.surfaceSelected },
   stackedRow: { flexDirection: 'column' },
+  wideRow: { marginHorizontal: -SPACING.md },
   image: {
     width: NOTIFICATION_IMAGE_SIZE,
     height: NOTIFICATION_IMAGE_SIZE,

@@ -1,8 +1,12 @@
+import { useRef } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { MIN_HEIGHTS, RADII, SPACING, createUseStyles, useTheme } from '../../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+
+// `isLoading` arrives a few ticks after the press that causes it.
+const PRESS_LOCK_MS = 50;
 
 const TEXT_COLORS = {
   primary: 'onAccent',
@@ -21,20 +25,36 @@ const Button = ({
   isCompact = false,
   isLoading = false,
   isDisabled = false,
+  onPress,
   style,
   ...props
 }) => {
   const styles = useStyles();
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, isExtraLargeText } = useTheme();
   const color = isDisabled ? 'textSecondary' : TEXT_COLORS[variant];
+  const isLockedRef = useRef(false);
+
+  const handlePress = () => {
+    if (isLockedRef.current) {
+      return;
+    }
+    isLockedRef.current = true;
+    setTimeout(() => {
+      isLockedRef.current = false;
+    }, PRESS_LOCK_MS);
+    onPress();
+  };
+
   return (
     <Touchable
       label={label}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
+      onPress={handlePress}
       style={[
         styles.button,
         !isCompact && styles.regular,
+        isExtraLargeText && styles.narrowPadding,
         isDisabled && variant !== 'text' ? styles.subtle : styles[variant],
         style,
       ]}
@@ -44,7 +64,12 @@ const Button = ({
       {icon && !isLoading && !isLargeText && (
         <Icon name={icon} size={isCompact ? 18 : 20} color={color} />
       )}
-      <AppText variant={isCompact ? 'label' : 'button'} color={color} align="center">
+      <AppText
+        variant={isCompact ? 'label' : 'button'}
+        color={color}
+        align="center"
+        style={styles.title}
+      >
         {title}
       </AppText>
     </Touchable>
@@ -62,6 +87,8 @@ const useStyles = createUseStyles((colors) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.pill,
   },
+  narrowPadding: { paddingHorizontal: SPACING.sm },
+  title: { minWidth: 0 },
   regular: { minHeight: MIN_HEIGHTS.button },
   primary: { backgroundColor: colors.accentFill },
   outline: { borderWidth: 1, borderColor: colors.outline },

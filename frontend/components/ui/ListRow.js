@@ -6,14 +6,24 @@ import Touchable from './Touchable';
 
 /**
  * A tappable row: `icon` or `leading`, `title` and `detail`, then `trailing` (a chevron by
- * default). At large text the decorations give way to the text.
+ * default), which `isStacked` puts below them. At large text the decorations give way to the text.
  */
-const ListRow = ({ icon, leading, title, detail, color, trailing, style, ...props }) => {
+const ListRow = ({
+  icon,
+  leading,
+  title,
+  detail,
+  color,
+  trailing,
+  isStacked = false,
+  style,
+  ...props
+}) => {
   const { isLargeText } = useTheme();
   return (
     <Touchable
       label={[title, detail].filter(Boolean).join(', ')}
-      style={[styles.row, style]}
+      style={[styles.row, isStacked && styles.stacked, style]}
       {...props}
     >
       {!isLargeText && (icon ? <Icon name={icon} color={color} /> : leading)}
@@ -33,6 +43,12 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     minHeight: MIN_HEIGHTS.button,
     paddingVertical: SPACING.sm,
+  },
+  stacked: {
+    flexDirection: 'column',
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
+    paddingBottom: SPACING.xl,
   },
 });
 

@@ -1,21 +1,26 @@
+import { useTheme } from '../../theme';
 import Icon from './Icon';
 import ListRow from './ListRow';
 
 /** A ListRow with a check mark. Its role is `radio`, or `checkbox` where several can be chosen. */
-const OptionRow = ({ isSelected, role = 'radio', ...props }) => (
-  <ListRow
-    role={role}
-    aria-checked={isSelected}
-    color={isSelected ? 'accent' : 'textPrimary'}
-    trailing={
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        color={isSelected ? 'accent' : 'textSecondary'}
-      />
-    }
-    {...props}
-  />
-);
+const OptionRow = ({ isSelected, role = 'radio', ...props }) => {
+  const { isExtraLargeText } = useTheme();
+  return (
+    <ListRow
+      role={role}
+      aria-checked={isSelected}
+      isStacked={isExtraLargeText}
+      color={isSelected ? 'accent' : 'textPrimary'}
+      trailing={
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isSelected ? 'accent' : 'textSecondary'}
+        />
+      }
+      {...props}
+    />
+  );
+};
 
 export default OptionRow;

@@ -1,22 +1,26 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { SPACING, useTheme } from '../../theme';
 import AppText from './AppText';
 import Avatar from './Avatar';
 import Button from './Button';
 
+// On a shorter screen, smaller artwork keeps the action in view.
+const MIN_HEIGHT_WITH_LARGE_ARTWORK = 700;
+
 /** An empty, error or guest state: `artwork`, a sentence, and `action` (a Button's props). */
 const StateView = ({ artwork, title, message, action }) => {
   const { isLargeText } = useTheme();
+  const { height } = useWindowDimensions();
   return (
     <View style={[styles.state, !isLargeText && styles.inset]}>
-      <Avatar artwork={artwork} size={140} />
+      <Avatar artwork={artwork} size={height >= MIN_HEIGHT_WITH_LARGE_ARTWORK ? 140 : 88} />
       <AppText variant="headline" role="heading" align="center" style={styles.title}>
         {title}
       </AppText>
-      <AppText color="textSecondary" align="center">
+      <AppText color="textSecondary" align="center" style={styles.message}>
         {message}
       </AppText>
-      {action && <Button style={styles.action} {...action} />}
+      {action && <Button style={[styles.action, !isLargeText && styles.inset]} {...action} />}
     </View>
   );
 };
@@ -30,8 +34,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
   },
   inset: { paddingHorizontal: SPACING.xl },
-  title: { marginTop: SPACING.md },
-  action: { marginTop: SPACING.lg, minWidth: 152, paddingHorizontal: SPACING.xl },
+  title: { alignSelf: 'stretch', marginTop: SPACING.md },
+  message: { alignSelf: 'stretch' },
+  action: { marginTop: SPACING.lg, minWidth: 152 },
 });
 
 export default StateView;

@@ -21,7 +21,7 @@ const SwitchRow = ({ value, onChange, ...props }) => {
       role="switch"
       aria-checked={value}
       trailing={indicator}
-      style={isLargeText && styles.stackedRow}
+      isStacked={isLargeText}
       onPress={() => onChange(!value)}
       {...props}
     />
@@ -29,7 +29,6 @@ const SwitchRow = ({ value, onChange, ...props }) => {
 };
 
 const useStyles = createUseStyles((colors) => ({
-  stackedRow: { flexDirection: 'column', alignItems: 'flex-start' },
   track: {
     padding: 2,
     paddingRight: 2 + THUMB_TRAVEL,

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { dismissToast, selectVisibleToast } from '../../store/toastsSlice';
-import { RADII, SCREEN_PADDING, SPACING, createUseStyles } from '../../theme';
+import { RADII, SCREEN_PADDING, SPACING, createUseStyles, useTheme } from '../../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -18,6 +18,7 @@ const TONES = {
 // At the top, where neither the keyboard nor a screen's main button is.
 const Toast = ({ toast }) => {
   const styles = useStyles();
+  const { isExtraLargeText } = useTheme();
   const dispatch = useDispatch();
   const { top } = useSafeAreaInsets();
   const opacity = useAnimatedNumber(1, { initialValue: 0 });
@@ -31,7 +32,7 @@ const Toast = ({ toast }) => {
 
   return (
     <Animated.View role="alert" style={[styles.toast, { top: top + SPACING.sm, opacity }]}>
-      <Icon name={icon} color={color} />
+      {!isExtraLargeText && <Icon name={icon} color={color} />}
       <AppText variant="label">{toast.message}</AppText>
     </Animated.View>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { refuseWith } from '../support/fakeBackend';
 import { advanceTime, pressControl, renderApp, typeText } from '../support/renderApp';
 import { TEST_ACCOUNT_ID, buildPage, buildTestEvent } from '../support/testRecords';
@@ -194,4 +194,14 @@ describe('Google', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^El servicio de acceso/);
   });
+});
+
+test('a double tap on "Enviarme un código" requests one code', async () => {
+  const { backend } = await openSignIn();
+  await typeText('Correo electrónico', 'fan@example.com');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Enviarme un código' }));
+  await pressControl('Enviarme un código');
+
+  expect(backend.getInputs('requestSignInCode')).toEqual([{ email: 'fan@example.com' }]);
 });
