@@ -8,8 +8,8 @@ const { openApp } = require('./support/openApp');
 const { signInByEmail } = require('./support/signInSteps');
 const { waitUntil } = require('./support/waitUntil');
 
-const ADD_LABEL = 'Añadir Gira Hierro y Ceniza (Madrid) a favoritos';
-const REMOVE_LABEL = 'Quitar Gira Hierro y Ceniza (Madrid) de favoritos';
+const ADD_LABEL = /^Añadir Gira Hierro y Ceniza \(Madrid, .+\) a favoritos$/;
+const REMOVE_LABEL = /^Quitar Gira Hierro y Ceniza \(Madrid, .+\) de favoritos$/;
 
 const getButton = ({ page }, name) => page.getByRole('button', { name, exact: true });
 

@@ -9,22 +9,27 @@ const chooseFilter = async (page, name, option) => {
   await page.getByRole('radio', { name: option }).click();
 };
 
-const listHeartLabels = (page) =>
-  page
+/** Returns `[name, city]` for each listed event, from the label of its FavouriteButton. */
+const listEventCities = async (page) => {
+  const labels = await page
     .getByRole('button', { name: /a favoritos$/ })
     .evaluateAll((buttons) => buttons.map((button) => button.ariaLabel));
+  return labels.map((label) => label.match(/^Añadir (.+) \(([^,]+), /).slice(1));
+};
 
 test('acceptance check 6: the filters Spain and Madrid list only the events in Madrid', async (testContext) => {
   const app = await openApp(testContext, { path: '/agenda' });
-  const expectedLabels = sampleEvents
+  const expectedEvents = sampleEvents
     .filter(({ city, startDayOffset }) => city === 'Madrid' && startDayOffset >= 0)
-    .map(({ name }) => `Añadir ${name} (Madrid) a favoritos`);
+    .map(({ name }) => [name, 'Madrid']);
 
   await chooseFilter(app.page, 'País', 'España');
   await chooseFilter(app.page, 'Ciudad', 'Madrid');
 
-  await app.page.getByRole('button', { name: expectedLabels.at(-1) }).waitFor();
-  assert.deepEqual((await listHeartLabels(app.page)).sort(), expectedLabels.sort());
+  await app.page
+    .getByRole('button', { name: `Añadir ${expectedEvents.at(-1)[0]} (Madrid` })
+    .waitFor();
+  assert.deepEqual((await listEventCities(app.page)).sort(), expectedEvents.sort());
 });
 
 test('a lineup leads to the band and its other dates', async (testContext) => {

@@ -19,7 +19,11 @@ const App = ({ services }) => {
   const isReady = isRestored && (areFontsLoaded || Boolean(fontError));
 
   useEffect(() => {
-    services.restore().then(() => setIsRestored(true));
+    services.restore().then(() => {
+      // A launch refreshes what it shows. A background task also restores, and must not.
+      services.queryClient.invalidateQueries();
+      setIsRestored(true);
+    });
   }, [services]);
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 const { GENRES } = require('@estruendo/common/genres');
-const { createMember } = require('../support/backend');
+const { createMember, guest } = require('../support/backend');
 const { chainSteps, goOfflineWhenIdle, pressControl } = require('../support/sceneSteps');
 const { fillSignInCode, requestSignInCode } = require('../support/signInSteps');
 
@@ -39,6 +39,17 @@ const signInAs =
 
 const signInAsFan = signInAs(FAN_FIELDS);
 const signInWithFavourites = signInAs(FAN_FIELDS, FAVOURITE_IDS);
+
+const signInWith200Favourites = async (app) => {
+  const events = await guest.listAll('listEvents');
+  const bands = await guest.listAll('listBands');
+  const favouriteBands = Array.from({ length: 200 - events.length }, (_, index) => ({
+    ...bands[index % bands.length],
+    id: `band-${index}`,
+  }));
+  app.replaceResponse('listFavourites', { bands: favouriteBands, events });
+  await signInAsFan(app);
+};
 
 const fillField =
   (name, text) =>
@@ -93,6 +104,25 @@ module.exports = [
   },
   { name: 'favourite-bands', path: '/profile/bands', prepare: signInWithFavourites },
   { name: 'favourite-events', path: '/profile/events', prepare: signInWithFavourites },
+  { name: 'profile-200-favourites', path: '/profile', prepare: signInWith200Favourites },
+  { name: 'favourite-events-many', path: '/profile/events', prepare: signInWith200Favourites },
+  { name: 'favourite-events-empty', path: '/profile/events', prepare: signInAsFan },
+  {
+    name: 'favourite-bands-loading',
+    path: '/profile/bands',
+    prepare: chainSteps((app) => app.delayOperation('listFavourites'), signInAsFan),
+  },
+  {
+    name: 'favourites-error',
+    path: '/profile',
+    prepare: chainSteps((app) => app.failOperation('listFavourites'), signInAsFan),
+  },
+  {
+    name: 'favourite-retrying',
+    path: '/agenda',
+    prepare: chainSteps((app) => app.failOperation('toggleFavourite'), signInAsFan),
+    show: pressControl(/^Añadir .* a favoritos/),
+  },
   { name: 'edit-profile', path: '/profile/edit', prepare: signInAsFan },
   {
     name: 'edit-profile-invalid',

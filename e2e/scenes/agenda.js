@@ -9,8 +9,17 @@ const {
 const path = '/agenda';
 const TOUR_EVENT_ID = 'gira-hierro-y-ceniza';
 
+// At the largest text the chips are collapsed behind one.
+const expandFilters = async ({ page }) => {
+  await page.getByRole('heading', { name: 'Agenda' }).waitFor();
+  const collapsedChip = page.getByRole('button', { name: /^Filtros/, expanded: false });
+  if (await collapsedChip.isVisible()) {
+    await collapsedChip.click();
+  }
+};
+
 const chooseFilter = (name, option) =>
-  chainSteps(pressControl(name), pressControl(option, 'radio'));
+  chainSteps(expandFilters, pressControl(name), pressControl(option, 'radio'));
 
 const signInWithFavourite = async (app) => {
   const account = await createMember();
@@ -49,7 +58,7 @@ module.exports = [
       pressControl('Madrid, Ciudad'),
     ),
   },
-  { name: 'date-filter', path, show: pressControl('Fecha') },
+  { name: 'date-filter', path, show: chainSteps(expandFilters, pressControl('Fecha')) },
   { name: 'event', path: `/events/${TOUR_EVENT_ID}` },
   { name: 'event-offline', path: `/events/${TOUR_EVENT_ID}`, show: goOfflineWhenIdle },
   { name: 'event-cancelled', path: '/events/asfalto-en-directo' },

@@ -10,7 +10,11 @@ const path = '/bands';
 
 module.exports = [
   { name: 'list', path },
-  { name: 'list-country', path, show: pressControl('España') },
+  {
+    name: 'list-country',
+    path,
+    show: chainSteps(pressControl('País'), pressControl('España', 'radio')),
+  },
   ...buildListStateScenes('list', path, 'listBands'),
   { name: 'list-no-match', path, show: fillSearchField('orquesta') },
   { name: 'detail', path: '/bands/yunque-negro' },

@@ -1,3 +1,4 @@
+const assert = require('node:assert/strict');
 const { guest } = require('../support/backend');
 const {
   buildListStateScenes,
@@ -19,6 +20,12 @@ const replaceWithAwkwardNews = async (app) => {
   }));
   app.replaceResponse('listNews', { items: awkwardItems, nextCursor: null });
   app.replaceResponse('getNewsItem', awkwardItems[0]);
+};
+
+const waitForRecoveryScreen = async (app) => {
+  await app.page.getByRole('heading', { name: 'Se nos fue la luz' }).waitFor();
+  // React logs the render error that the scene causes.
+  assert.match(app.consoleErrors.shift(), /^TypeError/);
 };
 
 module.exports = [
@@ -48,9 +55,27 @@ module.exports = [
     path: '/news/missing',
     prepare: (app) => app.allowFailure('getNewsItem'),
   },
+  {
+    name: 'recovery',
+    prepare: (app) =>
+      app.replaceResponse('listNews', { items: [{ id: 'malformed' }], nextCursor: null }),
+    show: waitForRecoveryScreen,
+  },
   { name: 'search', path: '/search' },
   { name: 'search-results', path: '/search', show: fillSearchField('yunque') },
   { name: 'search-no-match', path: '/search', show: fillSearchField('reguetón') },
+  {
+    name: 'search-loading',
+    path: '/search',
+    prepare: (app) => app.delayOperation('searchCatalogue'),
+    show: fillSearchField('yunque'),
+  },
+  {
+    name: 'search-error',
+    path: '/search',
+    prepare: (app) => app.failOperation('searchCatalogue'),
+    show: fillSearchField('yunque'),
+  },
   {
     name: 'search-offline',
     path: '/search',

@@ -11,7 +11,7 @@ export const useAgendaFilters = () => {
   };
   return {
     filters,
-    hasFilters: Object.values(filters).some(Boolean),
+    filterCount: Object.values(filters).filter(Boolean).length,
     changeFilters: (changes) => setStoredFilters({ ...filters, ...changes }),
     clearFilters: () => setStoredFilters({}),
   };

@@ -1,47 +1,75 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { listCachedRecords } from '../services/cachedRecords';
+import { useEffect, useEffectEvent } from 'react';
+import { refreshPages } from '../services/queryClient';
 import {
   applyEventStatus,
+  applyNewerCopies,
   listEventCountries,
   selectFavouriteEvents,
   selectUpcomingEvents,
   toEventListInput,
 } from '../utils/agenda';
 import { getLocalDate } from '../utils/dates';
-import { useApiQuery } from './useApiQuery';
-import { useCachedRecord } from './useCachedRecord';
+import { useApiQuery, useQueryOptions } from './useApiQuery';
+import { useCachedRecord, useCachedRecords } from './useCachedRecords';
 import { useFavourites } from './useFavourites';
 import { useIsOffline } from './useIsOffline';
-import { useNow } from './useNow';
+import { useNow, useToday } from './useNow';
 import { usePagedQuery } from './usePagedQuery';
+
+const getListOptions = (input) => ({ isPrivate: Boolean(input.favouritesOnly) });
 
 /**
  * Lists the upcoming events for `filters`. Until the server answers, and while it cannot, the
  * filters run over the cached events.
  */
 export const useEventList = (filters) => {
-  const queryClient = useQueryClient();
   const now = useNow();
   const isOffline = useIsOffline();
-  const favourites = useFavourites().data;
+  const { data: favourites, hasPendingFavourites } = useFavourites();
+  const cachedEvents = useCachedRecords('event');
   const input = toEventListInput(filters, getLocalDate(now));
-  const query = usePagedQuery('listEvents', input, { isPrivate: Boolean(input.favouritesOnly) });
+  const query = usePagedQuery('listEvents', input, getListOptions(input));
+  if (input.favouritesOnly && !favourites && !query.data) {
+    return query;
+  }
 
-  const knownEvents = query.data ?? listCachedRecords(queryClient, 'event');
+  // The server's list lacks the favourites that were added after it was fetched.
+  const isIncomplete =
+    input.favouritesOnly && favourites && (hasPendingFavourites || query.isInvalidated);
+  const knownEvents =
+    query.data && !isIncomplete ? applyNewerCopies(query.data, cachedEvents) : cachedEvents;
   const events = selectUpcomingEvents(
     input.favouritesOnly && favourites
-      ? selectFavouriteEvents(
-          [...listCachedRecords(queryClient, 'event'), ...knownEvents],
-          favourites,
-        )
+      ? selectFavouriteEvents(knownEvents, favourites)
       : knownEvents,
     input,
     now,
   );
 
-  const canUseCache = !input.favouritesOnly || Boolean(favourites);
-  const hasCachedAnswer = canUseCache && (isOffline ? knownEvents : events).length > 0;
+  const hasCachedAnswer = (isOffline ? cachedEvents : events).length > 0;
   return { ...query, data: query.data || hasCachedAnswer ? events : undefined };
+};
+
+/** Fetches the list for `filters` once a day, unless a screen has fetched it that day. */
+export const useEventListPrefetch = (filters) => {
+  const queryClient = useQueryClient();
+  const today = useToday();
+  const isOffline = useIsOffline();
+  const input = toEventListInput(filters, today);
+  const options = useQueryOptions('listEvents', input, getListOptions(input));
+
+  const prefetchEvents = useEffectEvent(() => {
+    const query = queryClient.getQueryCache().find({ queryKey: options.queryKey });
+    if (!query || (!query.isActive() && getLocalDate(query.state.dataUpdatedAt) !== today)) {
+      refreshPages(queryClient, options);
+    }
+  });
+  useEffect(() => {
+    if (!isOffline) {
+      prefetchEvents();
+    }
+  }, [today, isOffline]);
 };
 
 export const useEvent = (id) => {
@@ -52,9 +80,8 @@ export const useEvent = (id) => {
 
 /** Returns `[{ country, cities }]` for the Agenda's filters. */
 export const useEventCountries = () => {
-  const queryClient = useQueryClient();
-  const { data } = useApiQuery('getEventFilters');
-  return data?.countries ?? listEventCountries(listCachedRecords(queryClient, 'event'));
+  const cachedEvents = useCachedRecords('event');
+  return useApiQuery('getEventFilters').data?.countries ?? listEventCountries(cachedEvents);
 };
 
 /** Returns the member's next scheduled favourite event, if any. */

@@ -40,7 +40,7 @@ export const useFavourites = () => {
     () => query.data && { ...query.data, events: sortFavouriteEvents(query.data.events, now) },
     [query.data, now],
   );
-  return { ...query, data };
+  return { ...query, data, hasPendingFavourites };
 };
 
 /** Returns `{ isFavourite, toggleFavourite }`. It renders again only when `target` changes. */

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@estruendo/common/durations';
 import { OFFLINE_NEWS_PAGE_COUNT } from '../services/offlinePolicies';
-import { useCachedRecord } from './useCachedRecord';
+import { useCachedRecord } from './useCachedRecords';
 import { usePagedQuery } from './usePagedQuery';
 
 export const useNewsList = () =>

@@ -1,20 +1,24 @@
-import { hashKey, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { MINUTE_MS } from '@estruendo/common/durations';
+import {
+  focusManager,
+  hashKey,
+  onlineManager,
+  useInfiniteQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
+import { removeDuplicates } from '../services/cachedRecords';
+import { MAX_REFRESHED_PAGE_COUNT, PAGING_OPTIONS, refreshPages } from '../services/queryClient';
 import { useQueryOptions } from './useApiQuery';
 import { useDataWithPendingWrites } from './usePendingWrites';
+import { useAdapters } from './useServices';
 
-// A refresh fetches its pages one after another, so it stops at this many.
-const MAX_REFRESHED_PAGE_COUNT = 3;
+// A refresh shortens a long list, so a brief absence must not cost the reader's scroll position.
+const LONG_LIST_MAX_AGE_MS = 15 * MINUTE_MS;
 
 const countPages = (data) => data?.pages.length ?? 0;
 
-// A list that is scrolled further keeps its rows until it is refreshed from the top.
 const canRefetchEveryPage = (query) => countPages(query.state.data) <= MAX_REFRESHED_PAGE_COUNT;
-
-// An edit between two requests can move a record onto a second page.
-const getUniqueItems = (pages) => [
-  ...new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item])).values(),
-];
 
 /**
  * As useApiQuery, for a list operation: `data` is the items of every loaded page. PagedList
@@ -22,36 +26,39 @@ const getUniqueItems = (pages) => [
  */
 export const usePagedQuery = (operation, input, { minPageCount = 1, ...options } = {}) => {
   const queryClient = useQueryClient();
+  const { device } = useAdapters();
   const queryOptions = {
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...PAGING_OPTIONS,
     refetchOnMount: canRefetchEveryPage,
     refetchOnReconnect: canRefetchEveryPage,
     refetchOnWindowFocus: canRefetchEveryPage,
     ...useQueryOptions(operation, input, options),
   };
-  const { data, error, isFetching, isStale, hasNextPage, fetchNextPage } =
+  const { data, dataUpdatedAt, error, isFetching, isStale, hasNextPage, fetchNextPage } =
     useInfiniteQuery(queryOptions);
   const pages = useDataWithPendingWrites(operation, data)?.pages;
-  const items = useMemo(() => pages && getUniqueItems(pages), [pages]);
+  // An edit between two requests can move a record onto a second page.
+  const items = useMemo(
+    () => pages && removeDuplicates(pages.flatMap((page) => page.items)),
+    [pages],
+  );
   const pageCount = countPages(data);
 
-  // The loaded pages are replaced only if the refresh succeeds.
-  const refetch = () =>
-    queryClient.prefetchInfiniteQuery({
-      ...queryOptions,
-      staleTime: 0,
-      pages: Math.min(Math.max(pageCount, 1), MAX_REFRESHED_PAGE_COUNT),
-    });
+  const refetch = () => refreshPages(queryClient, queryOptions);
 
-  const refreshLongList = useEffectEvent(() => {
-    if (isStale && pageCount > MAX_REFRESHED_PAGE_COUNT) {
+  const refreshLongList = useEffectEvent((maxAgeMs) => {
+    const isExpired = isStale && device.getNow() - dataUpdatedAt >= maxAgeMs;
+    if (isExpired && pageCount > MAX_REFRESHED_PAGE_COUNT) {
       refetch();
     }
   });
   const queryHash = hashKey(queryOptions.queryKey);
   useEffect(() => {
-    refreshLongList();
+    refreshLongList(0);
+    const unsubscribeFunctions = [focusManager, onlineManager].map((manager) =>
+      manager.subscribe((isActive) => isActive && refreshLongList(LONG_LIST_MAX_AGE_MS)),
+    );
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }, [queryHash]);
 
   // A page that the server filtered in memory can be empty and still have a successor.
@@ -68,6 +75,7 @@ export const usePagedQuery = (operation, input, { minPageCount = 1, ...options }
     firstPage: pages?.[0],
     error,
     isFetching,
+    isInvalidated: queryClient.getQueryState(queryOptions.queryKey)?.isInvalidated,
     hasNextPage,
     loadNextPage: () => canFetchNextPage && fetchNextPage(),
     refetch,

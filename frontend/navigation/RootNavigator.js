@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 import AchievementAnnouncer from '../components/achievements/AchievementAnnouncer';
+import AgendaPrefetcher from '../components/events/AgendaPrefetcher';
 import NotificationEffects from '../components/notifications/NotificationEffects';
 import { useAccountId } from '../hooks/useAccountId';
 import { useIsEditor } from '../hooks/useProfile';
@@ -34,6 +35,7 @@ const RootNavigator = () => {
       <ScreenStack screens={[TABS_SCREEN, ...screens]} />
       {isReady && <NotificationEffects />}
       {isReady && <AchievementAnnouncer />}
+      {isReady && <AgendaPrefetcher />}
     </NavigationContainer>
   );
 };

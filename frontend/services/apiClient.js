@@ -26,7 +26,7 @@ export const createApiClient = ({ httpClient, auth, getContext, onReachability }
       throw new ApiError({ code: 'offline', message: error.message });
     });
 
-  const send = async (request, idToken) => {
+  const sendRequest = async (request, idToken) => {
     const headers = { ...request.headers, ...(idToken && { Authorization: `Bearer ${idToken}` }) };
     const response = await httpClient.request({ ...request, headers }).catch(throwOffline);
     // A captive portal or a failing gateway answers with a page of its own.
@@ -54,9 +54,9 @@ export const createApiClient = ({ httpClient, auth, getContext, onReachability }
     if (accountId) {
       idToken = isPublic ? auth.getCachedIdToken() : await getIdToken(accountId, false);
     }
-    let response = await send(request, idToken);
+    let response = await sendRequest(request, idToken);
     if (response.status === 401 && accountId) {
-      response = await send(request, await getIdToken(accountId, true));
+      response = await sendRequest(request, await getIdToken(accountId, true));
     }
     if (response.status !== 200) {
       throw new ApiError({ ...response.data.error, status: response.status });

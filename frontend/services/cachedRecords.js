@@ -1,44 +1,91 @@
-const getPageItems = (data) => data.pages.flatMap((page) => page.items);
+import { compareStrings } from '@estruendo/common/text';
 
-// For each record type: the operations whose results contain such records, and where.
-const RECORD_SOURCES = {
+/** For each record type: the operations that list such records, and the field that holds the list. */
+export const LIST_FIELDS = {
   event: {
-    getEvent: (event) => [event],
-    listEvents: getPageItems,
-    getBand: (band) => band.events,
-    searchCatalogue: (results) => results.events,
-    listFavourites: (favourites) => favourites.events,
+    listEvents: 'items',
+    listEditorEvents: 'items',
+    getBand: 'events',
+    searchCatalogue: 'events',
+    listFavourites: 'events',
   },
-  band: {
-    listBands: getPageItems,
-    searchCatalogue: (results) => results.bands,
-    listFavourites: (favourites) => favourites.bands,
-  },
-  newsItem: {
-    getNewsItem: (newsItem) => [newsItem],
-    listNews: getPageItems,
-    getBand: (band) => band.news,
-    searchCatalogue: (results) => results.news,
-  },
+  band: { listBands: 'items', searchCatalogue: 'bands', listFavourites: 'bands' },
+  newsItem: { listNews: 'items', getBand: 'news', searchCatalogue: 'news' },
+  video: { listVideos: 'items', getBand: 'videos', searchCatalogue: 'videos' },
+  triviaQuestion: { listTriviaQuestions: 'items' },
+  quote: { listQuotes: 'items' },
+  releaseAlert: { listReleaseAlerts: 'items', getBand: 'releases' },
 };
 
-/** Returns the most recently fetched copy of each cached record of `recordType`. */
-export const listCachedRecords = (queryClient, recordType) => {
-  const sources = RECORD_SOURCES[recordType];
-  const records = queryClient
-    .getQueryCache()
-    .findAll({ predicate: ({ queryKey, state }) => queryKey[0] in sources && Boolean(state.data) })
-    .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt)
-    .flatMap(({ queryKey, state }) => sources[queryKey[0]](state.data));
-  return [...new Map(records.map((record) => [record.id, record])).values()];
+/** The record type of each operation whose result is one record. */
+export const DETAIL_RECORD_TYPES = { getEvent: 'event', getBand: 'band', getNewsItem: 'newsItem' };
+
+const isDetailQuery = ({ queryKey }, recordType) => DETAIL_RECORD_TYPES[queryKey[0]] === recordType;
+
+const getListField = ({ queryKey }, recordType) => LIST_FIELDS[recordType][queryKey[0]];
+
+const findSourceQueries = (queryClient, recordType) =>
+  queryClient.getQueryCache().findAll({
+    predicate: (query) =>
+      query.state.data && (isDetailQuery(query, recordType) || getListField(query, recordType)),
+  });
+
+const readRecords = (query, recordType) => {
+  const { data } = query.state;
+  return isDetailQuery(query, recordType)
+    ? [data]
+    : (data.pages ?? [data]).flatMap((result) => result[getListField(query, recordType)]);
 };
 
-export const findCachedRecord = (queryClient, recordType, id) =>
-  listCachedRecords(queryClient, recordType).find((record) => record.id === id);
+/** Keeps one record for each id: the last one, at the index of the first. */
+export const removeDuplicates = (records) => [
+  ...new Map(records.map((record) => [record.id, record])).values(),
+];
 
-/** Returns the cached band with `id`, or else what a cached event's lineup knows of it. */
-export const findCachedBand = (queryClient, id) =>
-  findCachedRecord(queryClient, 'band', id) ??
-  listCachedRecords(queryClient, 'event')
-    .flatMap((event) => event.bands)
-    .find((band) => band.id === id);
+/** Returns the newest copy of each cached record of `recordType`, by `updatedAt` and fetch time. */
+export const listCachedRecords = (queryClient, recordType) =>
+  removeDuplicates(
+    findSourceQueries(queryClient, recordType)
+      .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt)
+      .flatMap((query) => readRecords(query, recordType))
+      .sort((first, second) => compareStrings(first.updatedAt ?? '', second.updatedAt ?? '')),
+  );
+
+/** Returns a string that changes whenever a cached record of `recordType` may have changed. */
+export const getCacheVersion = (queryClient, recordType) =>
+  findSourceQueries(queryClient, recordType)
+    .map(({ queryHash, state }) => `${queryHash}${state.dataUpdateCount}`)
+    .join();
+
+/** Applies `updateRecords(records)` to each cached result that holds the record with `id`. */
+const updateCachedCopies = (queryClient, recordType, id, updateRecords) => {
+  const queries = findSourceQueries(queryClient, recordType).filter((query) =>
+    readRecords(query, recordType).some((record) => record.id === id),
+  );
+  for (const query of queries) {
+    const { data, dataUpdatedAt } = query.state;
+    const field = getListField(query, recordType);
+    const updateResult = (result) =>
+      field ? { ...result, [field]: updateRecords(result[field]) } : updateRecords([result])[0];
+    const nextData = data.pages
+      ? { ...data, pages: data.pages.map(updateResult) }
+      : updateResult(data);
+    if (nextData) {
+      // A result keeps its fetch time, which decides when its offline copy expires.
+      queryClient.setQueryData(query.queryKey, nextData, { updatedAt: dataUpdatedAt });
+    } else {
+      // Removing the query instead would make an open screen request it again, without end.
+      query.setState({ data: undefined });
+    }
+  }
+};
+
+export const replaceCachedRecord = (queryClient, recordType, record) =>
+  updateCachedCopies(queryClient, recordType, record.id, (copies) =>
+    copies.map((copy) => (copy.id === record.id ? { ...copy, ...record } : copy)),
+  );
+
+export const removeCachedRecord = (queryClient, recordType, id) =>
+  updateCachedCopies(queryClient, recordType, id, (copies) =>
+    copies.filter((copy) => copy.id !== id),
+  );

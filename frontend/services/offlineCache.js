@@ -32,9 +32,9 @@ export const createOfflineCache = ({ queryClient, storage, getNow }) => {
     );
 
   const handleCacheEvent = ({ type, action, query }) => {
-    if (type === 'updated' && action.type === 'success' && getPolicy(query.queryKey)) {
+    if (action?.type === 'success' && getPolicy(query.queryKey)) {
       storeQuery(query);
-    } else if (type === 'removed') {
+    } else if (type === 'removed' || (action?.type === 'setState' && !query.state.data)) {
       runStorageTask(() => cacheStorage.removeEntry(query.queryHash));
     }
   };
@@ -55,7 +55,6 @@ export const createOfflineCache = ({ queryClient, storage, getNow }) => {
         }
       }
     });
-    queryClient.invalidateQueries();
     queryClient.getQueryCache().subscribe(handleCacheEvent);
   };
 

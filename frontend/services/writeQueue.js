@@ -4,9 +4,11 @@ import {
   selectPendingWrites,
   setPendingWrites,
 } from '../store/pendingWritesSlice';
+import { setIsRetryingWrite } from '../store/writeRetrySlice';
 import { ApiError, isFinalRefusal } from './ApiError';
 import { createRetryTimer } from './retryTimer';
 import { createStoredValue } from './storedValue';
+import { isValidWrite } from './writes';
 
 const MAX_RETRY_DELAY_MS = 60_000;
 
@@ -40,6 +42,16 @@ export const createWriteQueue = ({
 
   const getWrites = () => selectPendingWrites(store.getState());
 
+  const scheduleRetry = () => {
+    retryTimer.schedule();
+    store.dispatch(setIsRetryingWrite(true));
+  };
+
+  const cancelRetry = () => {
+    retryTimer.reset();
+    store.dispatch(setIsRetryingWrite(false));
+  };
+
   /** Puts the account's stored writes first, and discards those of any other account. */
   const loadStoredWrites = async () => {
     const queue = await storedQueue.readOrThrow();
@@ -48,7 +60,7 @@ export const createWriteQueue = ({
     }
     hasLoaded = true;
     if (queue?.accountId === accountId) {
-      store.dispatch(setPendingWrites([...queue.writes, ...getWrites()]));
+      store.dispatch(setPendingWrites([...queue.writes.filter(isValidWrite), ...getWrites()]));
     } else if (queue) {
       await storedQueue.remove();
     }
@@ -99,11 +111,11 @@ export const createWriteQueue = ({
         continue;
       }
       if (error && !isFinalRefusal(error)) {
-        retryTimer.schedule();
+        scheduleRetry();
         return;
       }
 
-      retryTimer.reset();
+      cancelRetry();
       await reportOutcome(write, { result, error });
       if (isPending()) {
         applyAndSave(removePendingWrite(write.id));
@@ -146,7 +158,7 @@ export const createWriteQueue = ({
   const close = () => {
     accountId = null;
     hasLoaded = false;
-    retryTimer.reset();
+    cancelRetry();
     store.dispatch(setPendingWrites([]));
   };
 

@@ -4,6 +4,7 @@ import { pendingWritesSlice } from './pendingWritesSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 import { toastsSlice } from './toastsSlice';
+import { writeRetrySlice } from './writeRetrySlice';
 
 export const createStore = () =>
   configureStore({
@@ -13,5 +14,6 @@ export const createStore = () =>
       pendingWritesSlice,
       toastsSlice,
       achievementsSlice,
+      writeRetrySlice,
     ),
   });

@@ -1,6 +1,8 @@
 import { DEFAULT_LANGUAGE } from '@estruendo/common/languages';
 import { createSlice } from '@reduxjs/toolkit';
 
+export const THEMES = ['system', 'dark', 'light'];
+
 // Preferences that describe the member, and so leave the phone with the account.
 const ACCOUNT_PREFERENCES = {
   agendaFilters: {},

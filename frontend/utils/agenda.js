@@ -14,9 +14,18 @@ export const toEventListInput = ({ period, ...filters }, today) => ({
   ...(period && getPeriodRange(period, today)),
 });
 
-/** Returns what `listEvents` would list of `events` for `input`. The last copy of an event wins. */
+/** Replaces each of `events` that has a later edit among `copies`; the rest keep their identity. */
+export const applyNewerCopies = (events, copies) => {
+  const copyById = new Map(copies.map((copy) => [copy.id, copy]));
+  return events.map((event) => {
+    const copy = copyById.get(event.id);
+    return copy?.updatedAt > event.updatedAt ? copy : event;
+  });
+};
+
+/** Returns what `listEvents` would list of `events` for `input`. */
 export const selectUpcomingEvents = (events, input, now) =>
-  [...new Map(events.map((event) => [event.id, event])).values()]
+  events
     .filter((event) => getEventStatus(event, now) !== 'past' && matchesEventFilters(event, input))
     .sort(compareEvents);
 

@@ -5,11 +5,11 @@ import i18n from '../locales';
 
 dayjs.extend(utc);
 
-const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** `formatName` is a key of `dateFormats` in the locale files. */
 const formatMoment = (moment, formatName) =>
-  capitalize(
+  capitalizeText(
     moment
       .locale(i18n.language)
       .format(i18n.t(`dateFormats.${formatName}`))

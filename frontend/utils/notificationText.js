@@ -11,7 +11,7 @@ const CHANGE_LABELS = {
   endsAt: 'scheduleChanged',
 };
 
-const translate = (key, values) => i18n.t(`notifications.${key}`, values);
+const getText = (key, values) => i18n.t(`notifications.${key}`, values);
 
 const formatBandNames = ({ count, names }) => {
   if (count > names.length) {
@@ -20,11 +20,11 @@ const formatBandNames = ({ count, names }) => {
   }
   return count === 1
     ? names[0]
-    : translate('nameList', { names: names.slice(0, -1).join(', '), lastName: names[count - 1] });
+    : getText('nameList', { names: names.slice(0, -1).join(', '), lastName: names[count - 1] });
 };
 
 const describeBands = (key, bands) =>
-  bands.count > 0 && translate(key, { count: bands.count, names: formatBandNames(bands) });
+  bands.count > 0 && getText(key, { count: bands.count, names: formatBandNames(bands) });
 
 export const formatVenue = ({ venue, city }) => `${venue}, ${city}`;
 
@@ -38,13 +38,13 @@ const formatStart = (event, createdAt) => {
 const describeEnd = ({ endsAt, endOffsetMinutes }) => {
   const formatEnd = (formatName) => formatAtOffset(endsAt, endOffsetMinutes, formatName);
   return endsAt
-    ? translate('newEnd', { date: joinDetails(formatEnd('shortWeekday'), formatEnd('time')) })
-    : translate('noEnd');
+    ? getText('newEnd', { date: joinDetails(formatEnd('shortWeekday'), formatEnd('time')) })
+    : getText('noEnd');
 };
 
 const describeDate = ({ event, createdAt }) => {
   if (event.status === 'postponed') {
-    return translate('noDate');
+    return getText('noDate');
   }
   const isThisYear = isSameYear(getEventDates(event).firstDate, createdAt);
   return isThisYear ? formatShortEventDate(event) : formatStart(event, createdAt);
@@ -55,10 +55,10 @@ const describeDateAndVenue = (notification) =>
 
 const describeMove = ({ event, previousEvent, changedFields }) => {
   if (changedFields.includes('city')) {
-    return translate('moved', { from: formatVenue(previousEvent), to: formatVenue(event) });
+    return getText('moved', { from: formatVenue(previousEvent), to: formatVenue(event) });
   }
   return changedFields.includes('venue')
-    ? translate('moved', { from: previousEvent.venue, to: formatVenue(event) })
+    ? getText('moved', { from: previousEvent.venue, to: formatVenue(event) })
     : null;
 };
 
@@ -70,7 +70,7 @@ const describeLineupChanges = ({ addedBands, removedBands }) => [
 const describeUpdate = (notification, labelName = notification.kind) => {
   const move = describeMove(notification);
   return {
-    label: translate(`labels.${labelName}`),
+    label: getText(`labels.${labelName}`),
     subject: notification.event.name,
     lines: [
       move,
@@ -82,14 +82,14 @@ const describeUpdate = (notification, labelName = notification.kind) => {
 };
 
 const describeRelease = ({ kind, release }) => ({
-  label: translate(`labels.${kind}`),
-  subject: translate('releaseSubject', { title: release.title, bandName: release.bandName }),
-  lines: [translate('releaseDate', { date: formatDate(release.releaseDate, 'date') })],
+  label: getText(`labels.${kind}`),
+  subject: getText('releaseSubject', { title: release.title, bandName: release.bandName }),
+  lines: [getText('releaseDate', { date: formatDate(release.releaseDate, 'date') })],
 });
 
 const DESCRIBERS = {
   newEvent: (notification) => ({
-    label: translate(
+    label: getText(
       notification.reason === 'city' ? 'labels.newInCity' : `labels.${notification.event.kind}`,
     ),
     subject: notification.event.name,
@@ -99,7 +99,7 @@ const DESCRIBERS = {
     ],
   }),
   newEvents: (notification) => ({
-    label: translate('labels.newEvents', { eventCount: notification.eventCount }),
+    label: getText('labels.newEvents', { eventCount: notification.eventCount }),
     subject: notification.bandId
       ? formatBandNames(notification.favouriteBands)
       : i18n.t('events.lineupWithMore', {
@@ -108,18 +108,18 @@ const DESCRIBERS = {
         }),
     lines: [
       !notification.bandId && describeBands('withBands', notification.favouriteBands),
-      translate('firstDate', { details: describeDateAndVenue(notification) }),
+      getText('firstDate', { details: describeDateAndVenue(notification) }),
     ],
   }),
   eventRescheduled: (notification) => {
     const { event, previousEvent, createdAt } = notification;
     const isSameDate = getEventDates(event).firstDate === getEventDates(previousEvent).firstDate;
     return {
-      label: translate(isSameDate ? 'labels.scheduleChanged' : 'labels.eventRescheduled'),
+      label: getText(isSameDate ? 'labels.scheduleChanged' : 'labels.eventRescheduled'),
       subject: event.name,
       lines: [
-        translate('currentDate', { date: formatStart(event, createdAt) }),
-        translate('previousDate', { date: formatStart(previousEvent, createdAt) }),
+        getText('currentDate', { date: formatStart(event, createdAt) }),
+        getText('previousDate', { date: formatStart(previousEvent, createdAt) }),
         describeMove(notification) ?? formatVenue(event),
         ...describeLineupChanges(notification),
       ],
@@ -138,8 +138,8 @@ const DESCRIBERS = {
 
 // A newer backend may send a kind that this version does not know.
 const describeUnknownKind = ({ event }) => ({
-  label: translate('labels.unknown'),
-  subject: event?.name ?? translate('unknownSubject'),
+  label: getText('labels.unknown'),
+  subject: event?.name ?? getText('unknownSubject'),
   lines: [],
 });
 

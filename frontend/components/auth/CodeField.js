@@ -43,7 +43,6 @@ const CodeField = ({ value, error, onChange }) => {
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoFocus
-          caretHidden
           inputMode="numeric"
           autoComplete="one-time-code"
           style={[StyleSheet.absoluteFill, styles.input]}

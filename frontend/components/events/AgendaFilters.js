@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountId } from '../../hooks/useAccountId';
 import { useAgendaFilters } from '../../hooks/useAgendaFilters';
 import { useEventCountries } from '../../hooks/useEvents';
-import { getGenreOptions } from '../../utils/catalogueText';
+import { useTheme } from '../../theme';
+import { getGenreOptions, joinDetails } from '../../utils/catalogueText';
 import { DATE_PERIODS } from '../../utils/datePeriods';
 import LocationFilterChips from '../search/LocationFilterChips';
 import Chip from '../ui/Chip';
@@ -15,7 +17,10 @@ const AgendaFilters = () => {
   const navigation = useNavigation();
   const accountId = useAccountId();
   const countries = useEventCountries();
-  const { filters, changeFilters } = useAgendaFilters();
+  const { isExtraLargeText } = useTheme();
+  const { filters, filterCount, changeFilters } = useAgendaFilters();
+  const [rememberedFilters] = useState(filters);
+  const [isCollapsed, setIsCollapsed] = useState(isExtraLargeText);
 
   const toggleFavouritesOnly = () => {
     if (accountId) {
@@ -25,34 +30,56 @@ const AgendaFilters = () => {
     }
   };
 
+  const chips = [
+    <LocationFilterChips
+      key="country"
+      countries={countries}
+      country={filters.country}
+      city={filters.city}
+      onChange={changeFilters}
+    />,
+    <FilterChip
+      key="genre"
+      name={t('filters.genre')}
+      searchLabel={t('filters.searchGenre')}
+      options={getGenreOptions()}
+      value={filters.genre}
+      onChange={(genre) => changeFilters({ genre })}
+    />,
+    <Chip
+      key="favouritesOnly"
+      role="checkbox"
+      title={t('filters.favouritesOnly')}
+      icon={filters.favouritesOnly ? 'heart' : 'heart-outline'}
+      isSelected={filters.favouritesOnly}
+      onPress={toggleFavouritesOnly}
+    />,
+    <FilterChip
+      key="period"
+      name={t('filters.date')}
+      options={DATE_PERIODS.map((value) => ({ value, title: t(`filters.periods.${value}`) }))}
+      value={filters.period}
+      onChange={(period) => changeFilters({ period })}
+    />,
+  ];
+  const isRemembered = (chip) => Boolean(rememberedFilters[chip.key]);
+
   return (
     <ChipRow isScrollable>
-      <LocationFilterChips
-        countries={countries}
-        country={filters.country}
-        city={filters.city}
-        onChange={changeFilters}
-      />
-      <FilterChip
-        name={t('filters.genre')}
-        searchLabel={t('filters.searchGenre')}
-        options={getGenreOptions()}
-        value={filters.genre}
-        onChange={(genre) => changeFilters({ genre })}
-      />
-      <Chip
-        role="checkbox"
-        title={t('filters.favouritesOnly')}
-        icon={filters.favouritesOnly ? 'heart' : 'heart-outline'}
-        isSelected={filters.favouritesOnly}
-        onPress={toggleFavouritesOnly}
-      />
-      <FilterChip
-        name={t('filters.date')}
-        options={DATE_PERIODS.map((value) => ({ value, title: t(`filters.periods.${value}`) }))}
-        value={filters.period}
-        onChange={(period) => changeFilters({ period })}
-      />
+      {isExtraLargeText && (
+        <Chip
+          title={joinDetails(t('filters.title'), filterCount)}
+          icon={isCollapsed ? 'chevron-down' : 'chevron-up'}
+          isSelected={filterCount > 0}
+          aria-expanded={!isCollapsed}
+          onPress={() => setIsCollapsed(!isCollapsed)}
+        />
+      )}
+      {/* A remembered filter comes first: off the screen, it would shorten the list unnoticed. */}
+      {!(isExtraLargeText && isCollapsed) && [
+        ...chips.filter(isRemembered),
+        ...chips.filter((chip) => !isRemembered(chip)),
+      ]}
     </ChipRow>
   );
 };

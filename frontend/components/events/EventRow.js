@@ -62,8 +62,6 @@ const EventRow = ({ event, action, onPress }) => {
           <FavouriteButton
             targetType="event"
             target={event}
-            // The dates of a tour share their name.
-            labelName={`${event.name} (${event.city})`}
             variant={isLargeText ? 'overlay' : 'plain'}
           />
         )}

@@ -2,16 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useFavourite } from '../../hooks/useFavourites';
+import { formatShortEventDate } from '../../utils/eventText';
 import IconButton from '../ui/IconButton';
 
 const ACTIVE_COLORS = { plain: 'accent', overlay: 'onArtworkAccent' };
 
 /** The heart of a band or an event. `targetType` is `band` or `event`. */
-const FavouriteButton = ({ targetType, target, labelName = target.name, variant = 'plain' }) => {
+const FavouriteButton = ({ targetType, target, variant = 'plain' }) => {
   const { t } = useTranslation();
   const { isFavourite, toggleFavourite } = useFavourite(targetType, target);
   const progress = useAnimatedNumber(isFavourite ? 1 : 0, { durationMs: 320 });
   const scale = progress.interpolate({ inputRange: [0, 0.6, 1], outputRange: [1, 1.2, 1] });
+  // An event can share its name with its band, and with the other dates of its tour.
+  const name =
+    targetType === 'event'
+      ? `${target.name} (${target.city}, ${formatShortEventDate(target)})`
+      : target.name;
   return (
     <Animated.View
       style={[variant === 'plain' && styles.alignedWithEdge, { transform: [{ scale }] }]}
@@ -21,7 +27,7 @@ const FavouriteButton = ({ targetType, target, labelName = target.name, variant 
         icon={isFavourite ? 'heart' : 'heart-outline'}
         iconSize={24}
         color={isFavourite ? ACTIVE_COLORS[variant] : undefined}
-        label={t(isFavourite ? 'favourites.remove' : 'favourites.add', { name: labelName })}
+        label={t(isFavourite ? 'favourites.remove' : 'favourites.add', { name })}
         aria-selected={isFavourite}
         onPress={toggleFavourite}
       />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { RADII, SPACING, useTheme } from '../../theme';
-import { joinDetails } from '../../utils/catalogueText';
+import { getMainCategory, joinDetails } from '../../utils/catalogueText';
 import { formatAge } from '../../utils/dates';
 import AppText from '../ui/AppText';
 import Artwork from '../ui/Artwork';
@@ -17,7 +17,10 @@ const NewsRow = ({ newsItem, now, isFeatured = false }) => {
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
   const { id, title, excerpt, imageUrl } = newsItem;
-  const overline = joinDetails(newsItem.categories[0], formatAge(newsItem.publishedAt, now));
+  const overline = joinDetails(
+    getMainCategory(newsItem.categories),
+    formatAge(newsItem.publishedAt, now),
+  );
   const touchableProps = {
     label: `${title}. ${overline}`,
     onPress: () => navigation.push('NewsDetail', { id }),

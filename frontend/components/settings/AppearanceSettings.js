@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePreference } from '../../hooks/usePreference';
+import { THEMES } from '../../store/preferencesSlice';
 import { SPACING, useTheme } from '../../theme';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
@@ -12,8 +13,6 @@ import ListRow from '../ui/ListRow';
 import OptionSheet from '../ui/OptionSheet';
 import Row from '../ui/Row';
 import SettingsGroup from './SettingsGroup';
-
-const THEMES = ['system', 'dark', 'light'];
 
 const ThemeRow = () => {
   const { t } = useTranslation();

@@ -5,7 +5,15 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** A tag without `onPress`. With the role `radio` or `checkbox`, a selected chip is checked. */
-const Chip = ({ title, label = title, icon, isSelected = false, role = 'button', onPress }) => {
+const Chip = ({
+  title,
+  label = title,
+  icon,
+  isSelected = false,
+  role = 'button',
+  onPress,
+  ...props
+}) => {
   const styles = useStyles();
   const { fontScale } = useTheme();
   const color = isSelected ? 'onAccent' : 'textPrimary';
@@ -23,7 +31,14 @@ const Chip = ({ title, label = title, icon, isSelected = false, role = 'button',
   const stateProps =
     role === 'button' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
   return (
-    <Touchable label={label} role={role} onPress={onPress} style={styles.target} {...stateProps}>
+    <Touchable
+      label={label}
+      role={role}
+      onPress={onPress}
+      style={styles.target}
+      {...stateProps}
+      {...props}
+    >
       {content}
     </Touchable>
   );

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useIsRetryingWrite } from '../../hooks/usePendingWrites';
 import { SCREEN_PADDING, SPACING, useTheme } from '../../theme';
 import Button from './Button';
 import QueryState, { hasContent } from './QueryState';
@@ -34,12 +35,13 @@ const ListFooter = ({ query }) => {
  */
 const PagedList = ({ query, header, skeleton, empty, ...props }) => {
   const isOffline = useIsOffline();
+  const isRetryingWrite = useIsRetryingWrite();
   const refreshControl = usePullToRefresh(query.refetch);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
   const isLoaded = hasContent(query);
-  const hasNotice = isLoaded && (isOffline || Boolean(query.error));
+  const hasNotice = isLoaded && (isOffline || isRetryingWrite || Boolean(query.error));
   return (
     <FlatList
       ref={listRef}

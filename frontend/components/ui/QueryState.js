@@ -5,7 +5,8 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../utils/errorMessages';
 import StateView from './StateView';
 
-const isDeleted = (query) => query.error?.code === 'notFound';
+// A link can carry an id that no record could have.
+const isDeleted = ({ error }) => error?.code === 'notFound' || Boolean(error?.fieldErrors?.id);
 
 /** Returns whether `query` has data to show. A failed refresh keeps its data; a deletion does not. */
 export const hasContent = (query) => query.data !== undefined && !isDeleted(query);

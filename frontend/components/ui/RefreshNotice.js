@@ -7,11 +7,8 @@ import OfflineBanner from './OfflineBanner';
 const RefreshNotice = ({ query }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  if (isOffline) {
+  if (isOffline || !query.error || query.isFetching) {
     return <OfflineBanner />;
-  }
-  if (!query.error || query.isFetching) {
-    return null;
   }
   return (
     <Notice

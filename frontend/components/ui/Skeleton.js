@@ -18,13 +18,13 @@ const Skeleton = ({ children }) => {
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
-    const fadeTo = (toValue) =>
+    const buildFade = (toValue) =>
       Animated.timing(opacity, {
         toValue,
         duration: PULSE_MS,
         useNativeDriver: device.supportsNativeAnimation,
       });
-    const pulse = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
+    const pulse = Animated.loop(Animated.sequence([buildFade(0.5), buildFade(1)]));
     if (!isMotionReduced) {
       pulse.start();
     }

@@ -7,7 +7,7 @@ export const usePullToRefresh = (onRefresh) => {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const refresh = async () => {
+  const handleRefresh = async () => {
     setIsRefreshing(true);
     await onRefresh();
     setIsRefreshing(false);
@@ -17,7 +17,7 @@ export const usePullToRefresh = (onRefresh) => {
     onRefresh && (
       <RefreshControl
         refreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={handleRefresh}
         tintColor={colors.accent}
         colors={[colors.accent]}
         progressBackgroundColor={colors.surfaceRaised}

@@ -12,25 +12,26 @@ import { useEventList } from '../../hooks/useEvents';
 
 const AgendaScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { filters, hasFilters, clearFilters } = useAgendaFilters();
+  const { filters, filterCount, clearFilters } = useAgendaFilters();
   const query = useEventList(filters);
   const openBands = () => navigation.navigate('Bands');
 
-  const empty = hasFilters ? (
-    <StateView
-      artwork="amplifier-violet"
-      title={t('states.noMatchTitle')}
-      message={t(filters.favouritesOnly ? 'agenda.noFavouritesMessage' : 'agenda.noMatchMessage')}
-      action={{ title: t('filters.clearAll'), onPress: clearFilters }}
-    />
-  ) : (
-    <StateView
-      artwork="crowd-violet"
-      title={t('agenda.emptyTitle')}
-      message={t('agenda.emptyMessage')}
-      action={{ title: t('bands.browse'), onPress: openBands }}
-    />
-  );
+  const empty =
+    filterCount > 0 ? (
+      <StateView
+        artwork="amplifier-violet"
+        title={t('states.noMatchTitle')}
+        message={t(filters.favouritesOnly ? 'agenda.noFavouritesMessage' : 'agenda.noMatchMessage')}
+        action={{ title: t('filters.clearAll'), onPress: clearFilters }}
+      />
+    ) : (
+      <StateView
+        artwork="crowd-violet"
+        title={t('agenda.emptyTitle')}
+        message={t('agenda.emptyMessage')}
+        action={{ title: t('bands.browse'), onPress: openBands }}
+      />
+    );
 
   return (
     <Screen>

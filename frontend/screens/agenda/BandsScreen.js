@@ -16,7 +16,7 @@ import StateView from '../../components/ui/StateView';
 import { useBandCountries, useBandList } from '../../hooks/useBands';
 import { useSearchField } from '../../hooks/useSearch';
 import { SPACING, useTheme } from '../../theme';
-import { formatCountry } from '../../utils/catalogueText';
+import { compareCountries, formatCountry } from '../../utils/catalogueText';
 
 const SUGGESTED_COUNTRY_COUNT = 4;
 
@@ -87,7 +87,8 @@ const BandsScreen = () => {
               <LocationFilterChips countries={countries} {...location} onChange={setLocation} />
               {!location.country &&
                 !isLargeText &&
-                countries
+                [...countries]
+                  .sort(compareCountries)
                   .slice(0, SUGGESTED_COUNTRY_COUNT)
                   .map(({ country }) => (
                     <Chip

@@ -10,7 +10,7 @@ import PosterText from '../../components/ui/PosterText';
 import { hasContent } from '../../components/ui/QueryState';
 import { useExternalActions } from '../../hooks/useExternalActions';
 import { useNewsItem } from '../../hooks/useNews';
-import { joinDetails } from '../../utils/catalogueText';
+import { getMainCategory, joinDetails } from '../../utils/catalogueText';
 import { formatInstant } from '../../utils/dates';
 
 const NewsDetailScreen = ({ route }) => {
@@ -27,7 +27,12 @@ const NewsDetailScreen = ({ route }) => {
     <HeroScreen
       image={{ imageUrl, recordId: id }}
       heroContent={
-        <PosterText isHeading overline={categories[0]} title={title} titleVariant="display" />
+        <PosterText
+          isHeading
+          overline={getMainCategory(categories)}
+          title={title}
+          titleVariant="display"
+        />
       }
       actions={
         <IconButton

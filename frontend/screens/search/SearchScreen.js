@@ -11,6 +11,7 @@ import SearchField from '../../components/ui/SearchField';
 import Skeleton, { SkeletonRows } from '../../components/ui/Skeleton';
 import StateView from '../../components/ui/StateView';
 import { useCatalogueSearch, useSearchField } from '../../hooks/useSearch';
+import { hasSearchResults } from '../../utils/offlineSearch';
 
 const SearchContent = ({ searchText, onBrowseBands }) => {
   const { t } = useTranslation();
@@ -35,7 +36,7 @@ const SearchContent = ({ searchText, onBrowseBands }) => {
     );
     return <QueryState query={query} skeleton={skeleton} />;
   }
-  if (Object.values(query.data).every((records) => records.length === 0)) {
+  if (!hasSearchResults(query.data)) {
     return (
       <StateView
         artwork="amplifier-violet"

@@ -58,7 +58,7 @@ export const createNotificationService = (services) => {
     });
   };
 
-  const refresh = async (accountId) => {
+  const refreshMemberData = async (accountId) => {
     await receiveNotifications(accountId);
     if (accountId === getAccountId()) {
       await Promise.all([
@@ -72,7 +72,7 @@ export const createNotificationService = (services) => {
   const startPolling = (accountId) => {
     const refreshIfActive = () => {
       if (focusManager.isFocused() && onlineManager.isOnline()) {
-        refresh(accountId);
+        refreshMemberData(accountId);
       }
     };
     refreshIfActive();
@@ -89,7 +89,7 @@ export const createNotificationService = (services) => {
   const runBackgroundTask = async () => {
     await restore();
     if (getAccountId()) {
-      await refresh(getAccountId());
+      await refreshMemberData(getAccountId());
     }
     // The session can expire during the refresh.
     await (getAccountId() ? updateReminders() : removeAccountData());

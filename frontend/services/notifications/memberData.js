@@ -1,7 +1,11 @@
 import { HOUR_MS } from '@estruendo/common/durations';
 import { selectPendingWrites } from '../../store/pendingWritesSlice';
-import { buildQueryKey, invalidateOperations } from '../queryClient';
+import { removeCachedRecord } from '../cachedRecords';
+import { PAGING_OPTIONS, buildQueryKey, invalidateOperations } from '../queryClient';
 import { affectsOperation, applyPendingWrites } from '../writes';
+
+// A favourite costs two reads, and a notification invalidates the results that it outdates.
+const MAX_RESULT_AGE_MS = 12 * HOUR_MS;
 
 // The results that an editor's change can outdate.
 const NOTIFIED_OPERATIONS = [
@@ -30,21 +34,23 @@ export const createMemberData = ({ api, queryClient, store }) => {
     queryClient.prefetchQuery({
       queryKey: buildKey(operation, accountId),
       queryFn: () => api.call(operation, {}, { accountId }),
-      staleTime: HOUR_MS,
+      staleTime: MAX_RESULT_AGE_MS,
     });
 
   const applyPoll = async ({ items, unreadCount }, accountId) => {
     const inboxKey = buildKey('listNotifications', accountId);
     const inbox = queryClient.getQueryData(inboxKey);
     if (items.length > 0) {
+      for (const { eventId } of items.filter(({ isEventDeleted }) => isEventDeleted)) {
+        removeCachedRecord(queryClient, 'event', eventId);
+      }
       invalidateOperations(queryClient, NOTIFIED_OPERATIONS);
       // A notification presented in the background must be in the inbox if the app opens offline.
       await queryClient.prefetchInfiniteQuery({
         queryKey: inboxKey,
         queryFn: ({ pageParam }) =>
           api.call('listNotifications', { cursor: pageParam ?? undefined }, { accountId }),
-        initialPageParam: null,
-        getNextPageParam: (page) => page.nextCursor,
+        ...PAGING_OPTIONS,
       });
     } else if (inbox && inbox.pages[0].unreadCount !== unreadCount) {
       invalidateOperations(queryClient, ['listNotifications']);

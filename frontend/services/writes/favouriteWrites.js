@@ -11,5 +11,5 @@ const applyFavourite = (favourites, { input, preview }) => {
 };
 
 export const FAVOURITE_WRITES = {
-  toggleFavourite: { updates: { listFavourites: applyFavourite } },
+  toggleFavourite: { updates: { listFavourites: applyFavourite }, invalidates: ['listEvents'] },
 };

@@ -1,4 +1,4 @@
-import { invalidateOperations } from '../queryClient';
+import { getQueryAccountId } from '../queryClient';
 import { FAVOURITE_WRITES } from './favouriteWrites';
 import { GAME_WRITES } from './gameWrites';
 import { NOTIFICATION_WRITES } from './notificationWrites';
@@ -12,7 +12,7 @@ import { SETLIST_WRITES } from './setlistWrites';
  * call it while the write is pending, without `result`; the cache calls it on success. The data
  * may already include the write, so applying it twice must equal applying it once.
  *
- * `invalidates` lists the read operations that only the server can bring up to date.
+ * `invalidates` lists the read operations whose private results only the server can update.
  */
 const WRITE_EFFECTS = {
   ...FAVOURITE_WRITES,
@@ -21,6 +21,8 @@ const WRITE_EFFECTS = {
   ...GAME_WRITES,
   ...SETLIST_WRITES,
 };
+
+export const isValidWrite = (write) => Boolean(write?.input) && write.operation in WRITE_EFFECTS;
 
 const getUpdates = (write) => WRITE_EFFECTS[write.operation].updates ?? {};
 
@@ -36,7 +38,8 @@ export const commitWrite = (queryClient, write, result) => {
       const { data, dataUpdatedAt, fetchStatus } = query.state;
       const filters = { queryKey: query.queryKey, exact: true };
       // A response already on its way may predate the write, and would undo it on screen.
-      if (fetchStatus === 'fetching') {
+      // Without data, only a new response can show the write once it leaves the queue.
+      if (fetchStatus === 'fetching' || data === undefined) {
         queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
       }
       if (data !== undefined) {
@@ -46,5 +49,9 @@ export const commitWrite = (queryClient, write, result) => {
       }
     }
   }
-  invalidateOperations(queryClient, WRITE_EFFECTS[write.operation].invalidates ?? []);
+  const { invalidates = [] } = WRITE_EFFECTS[write.operation];
+  queryClient.invalidateQueries({
+    predicate: ({ queryKey }) =>
+      invalidates.includes(queryKey[0]) && getQueryAccountId(queryKey) !== null,
+  });
 };

@@ -1,4 +1,7 @@
+import { HOUR_MS } from '@estruendo/common/durations';
 import { act, screen } from '@testing-library/react-native';
+import { listCachedRecords } from '../../services/cachedRecords';
+import { buildQueryKey } from '../../services/queryClient';
 import { refuseWith } from '../support/fakeBackend';
 import {
   buildTestNotification,
@@ -211,3 +214,33 @@ test('a poll that is answered after sign-out presents and stores nothing', async
   expect(app.pushGateway.schedule).not.toHaveBeenCalled();
   expect(JSON.stringify([...app.adapters.storage.values])).not.toContain(TEST_ACCOUNT_ID);
 });
+
+test('the notification of a deleted event removes it from a list that is not on screen', async () => {
+  const app = await startHeadlessApp();
+  const { queryClient } = app.services;
+  queryClient.setQueryData(buildQueryKey('listEvents', { country: 'ES' }), {
+    pages: [buildPage([buildTestEvent()])],
+    pageParams: [null],
+  });
+  app.inbox.add(buildTestNotification({ kind: 'eventCancelled', isEventDeleted: true }));
+  app.backend.responses.listFavourites = { bands: [], events: [] };
+
+  await runBackgroundTask(app);
+
+  expect(listCachedRecords(queryClient, 'event')).toEqual([]);
+});
+
+test.each([
+  [11, 1],
+  [13, 2],
+])(
+  'a background task in a new process %i hours later brings the favourites requests to %i',
+  async (hourCount, expectedCount) => {
+    const app = await startHeadlessApp();
+    jest.setSystemTime(Date.now() + hourCount * HOUR_MS);
+
+    await runBackgroundTask(await app.restart());
+
+    expect(app.backend.getInputs('listFavourites')).toHaveLength(expectedCount);
+  },
+);

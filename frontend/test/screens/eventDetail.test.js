@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { refuseWith } from '../support/fakeBackend';
 import { pressControl, renderApp } from '../support/renderApp';
 import { buildTestEvent } from '../support/testRecords';
 
@@ -67,4 +68,12 @@ test('a render error shows the recovery screen', async () => {
   await renderEvent({ startsAt: 'not an instant' });
 
   expect(screen.getByRole('button', { name: 'Volver a empezar' })).toBeVisible();
+});
+
+test('a link with an invalid id shows the deleted state', async () => {
+  const getEvent = refuseWith(400, 'invalidInput', { fieldErrors: { id: { code: 'invalid' } } });
+
+  await renderApp({ path: 'events/__x__', responses: { getEvent } });
+
+  expect(screen.getByText('Ya no está aquí')).toBeVisible();
 });

@@ -4,14 +4,14 @@ import { neverRespond, refuseWith } from '../support/fakeBackend';
 import { advanceTime, pressControl, renderApp, settleApp } from '../support/renderApp';
 import { TEST_ACCOUNT_ID, buildPage, buildTestBand, buildTestEvent } from '../support/testRecords';
 
-// Every row and every heart renders a Touchable, so its calls show what rendered.
+// Every row and every FavouriteButton renders a Touchable, so its calls show what rendered.
 jest.mock('../../components/ui/Touchable', () => ({
   __esModule: true,
   default: jest.fn(jest.requireActual('../../components/ui/Touchable').default),
 }));
 
-const ADD_LABEL = 'Añadir Fecha 1 (Madrid) a favoritos';
-const REMOVE_LABEL = 'Quitar Fecha 1 (Madrid) de favoritos';
+const ADD_LABEL = 'Añadir Fecha 1 (Madrid, Vie 5 mar · 21:00) a favoritos';
+const REMOVE_LABEL = 'Quitar Fecha 1 (Madrid, Vie 5 mar · 21:00) de favoritos';
 
 const buildEvents = (eventCount) =>
   Array.from({ length: eventCount }, (_, index) =>
@@ -43,7 +43,7 @@ const refetchFavourites = async ({ services }) => {
   await settleApp();
 };
 
-test('a heart shows before any request', async () => {
+test('a favourite shows before any request', async () => {
   const { backend } = await renderFavourites('agenda');
 
   fireEvent.press(screen.getByRole('button', { name: ADD_LABEL }));
@@ -53,7 +53,7 @@ test('a heart shows before any request', async () => {
   await settleApp();
 });
 
-test('a heart renders no other row, from the tap to the response', async () => {
+test('a FavouriteButton renders no other row, from the tap to the response', async () => {
   await renderFavourites('agenda');
   Touchable.mockClear();
 
@@ -85,7 +85,7 @@ test('a slow refresh that predates an accepted favourite does not undo it', asyn
   expect(screen.getByRole('button', { name: REMOVE_LABEL })).toBeVisible();
 });
 
-test('a refused favourite shows its message and empties the heart', async () => {
+test('a refused favourite shows its message and deselects its button', async () => {
   const toggleFavourite = refuseWith(409, 'favouriteLimitReached');
   await renderFavourites('agenda', {}, { toggleFavourite });
 
@@ -170,4 +170,76 @@ test('the empty list of events leads to the Agenda', async () => {
   await pressControl('Buscar conciertos');
 
   expect(screen.getByRole('heading', { name: 'Agenda' })).toBeOnTheScreen();
+});
+
+test('"Solo favoritos" omits an event that only an older cached list has', async () => {
+  const listEvents = ({ favouritesOnly }) => buildPage(favouritesOnly ? [events[3]] : events);
+  await renderFavourites(
+    'agenda',
+    { bands: [...events[2].bands, ...events[3].bands] },
+    { listEvents },
+  );
+
+  await pressControl('Solo favoritos', 'checkbox');
+
+  expect(screen.getByLabelText(/^Fecha \d/)).toHaveTextContent(/Fecha 3/);
+});
+
+test('an accepted favourite refreshes the open "Solo favoritos" list', async () => {
+  const { backend } = await renderFavourites('agenda', { bands: events[1].bands });
+  await pressControl('Solo favoritos', 'checkbox');
+
+  await pressControl(ADD_LABEL);
+
+  expect(backend.getInputs('listEvents')).toEqual([
+    {},
+    { favouritesOnly: true },
+    { favouritesOnly: true },
+  ]);
+});
+
+test('an accepted favourite does not refresh the unfiltered list', async () => {
+  const { backend } = await renderFavourites('agenda');
+
+  await pressControl(ADD_LABEL);
+
+  expect(backend.getInputs('listEvents')).toEqual([{}]);
+});
+
+test('an accepted favourite stays selected when the favourites had failed to load', async () => {
+  const listFavourites = refuseWith(500, 'internal');
+  const { backend } = await renderFavourites('agenda', {}, { listFavourites });
+  backend.responses.listFavourites = { bands: [], events: [events[1]] };
+
+  await pressControl(ADD_LABEL);
+
+  expect(screen.getByRole('button', { name: REMOVE_LABEL })).toBeVisible();
+});
+
+describe('online, with a favourite that gets 500', () => {
+  const failFavourite = async () => {
+    const app = await renderFavourites(
+      'agenda',
+      {},
+      { toggleFavourite: refuseWith(500, 'internal') },
+    );
+    await pressControl(ADD_LABEL);
+    return app;
+  };
+
+  test('a notice counts the pending write', async () => {
+    await failFavourite();
+
+    expect(screen.getByText('1 cambio pendiente de enviar')).toBeVisible();
+  });
+
+  test('"Enviar ahora" sends it and removes the notice', async () => {
+    const { backend } = await failFavourite();
+    await advanceTime(8000);
+    backend.responses.toggleFavourite = { newAchievements: [] };
+
+    await pressControl('Enviar ahora');
+
+    expect(screen.queryByText(/pendientes? de enviar/)).toBeNull();
+  });
 });

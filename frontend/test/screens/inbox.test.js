@@ -62,7 +62,7 @@ test('the row of a deleted event says that there is nothing to open', async () =
 
   await pressControl(/^Gira Hierro y Ceniza/);
 
-  expect(screen.getByText('Este evento ya no está en la agenda.')).toBeVisible();
+  expect(screen.getByText('Este evento ya no está en la Agenda.')).toBeVisible();
 });
 
 test('marking all as read offline covers the unloaded pages and survives a restart', async () => {

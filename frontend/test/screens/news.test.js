@@ -1,7 +1,7 @@
 import { DAY_MS } from '@estruendo/common/durations';
 import { screen } from '@testing-library/react-native';
 import { neverRespond, refuseWith } from '../support/fakeBackend';
-import { pressControl, renderApp } from '../support/renderApp';
+import { pressControl, renderApp, restartOffline } from '../support/renderApp';
 import { TEST_ACCOUNT_ID, buildPage, buildTestNewsItem } from '../support/testRecords';
 
 const newsItem = buildTestNewsItem();
@@ -48,10 +48,8 @@ test('News keeps its items after a refresh gets 500 and the app restarts offline
   const app = await renderApp({ responses: { listNews } });
   app.backend.responses.listNews = refuseWith(500, 'internal');
   const restartedApp = await app.restart();
-  app.backend.isReachable = false;
-  jest.setSystemTime(Date.now() + 3 * DAY_MS);
 
-  await restartedApp.restart();
+  await restartOffline(restartedApp, { elapsedMs: 3 * DAY_MS });
 
   expect(screen.getByText(newsItem.title)).toBeVisible();
   expect(screen.getByRole('alert')).toHaveTextContent(/Sin conexión/);
@@ -118,4 +116,12 @@ test('a list item shows both its text and its nested list', async () => {
 
   expect(screen.getByText('Cara A')).toBeVisible();
   expect(screen.getByText('Óxido')).toBeVisible();
+});
+
+test('the overline skips a category that is a year', async () => {
+  const items = [buildTestNewsItem({ categories: ['2019', 'Reseña'] })];
+
+  await renderApp({ responses: { listNews: buildPage(items) } });
+
+  expect(screen.getByText('Reseña · Hace 2 h')).toBeVisible();
 });

@@ -41,7 +41,7 @@ export const createFakeBackend = (responses) => {
     requests: [],
   };
 
-  const respond = async (request) => {
+  const buildResponse = async (request) => {
     const { [request.operation]: response = refuseWith(500, 'internal') } = backend.responses;
     try {
       return {
@@ -67,7 +67,7 @@ export const createFakeBackend = (responses) => {
       headers,
     };
     backend.requests.push(request);
-    const { status, body } = await respond(request);
+    const { status, body } = await buildResponse(request);
     return { status, data: JSON.stringify(body), headers: { 'content-type': 'application/json' } };
   };
 

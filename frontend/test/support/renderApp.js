@@ -46,3 +46,10 @@ const mountApp = async (testServices, path) => {
 /** Renders the whole app at the link `path`. The other options are those of startTestServices. */
 export const renderApp = async ({ path = '', ...options } = {}) =>
   mountApp(await startTestServices(options), path);
+
+/** Restarts `app` without a connection, `elapsedMs` later and at the link `path` if given. */
+export const restartOffline = (app, { elapsedMs = 0, path } = {}) => {
+  app.backend.isReachable = false;
+  jest.setSystemTime(Date.now() + elapsedMs);
+  return app.restart(path);
+};
