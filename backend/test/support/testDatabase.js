@@ -4,23 +4,12 @@ const { mock } = require('node:test');
 const { initializeApp } = require('firebase-admin/app');
 const { getFirestore } = require('firebase-admin/firestore');
 const { indexes } = require('../../firestore.indexes.json');
+const { retryClosedTransactions } = require('./retryClosedTransactions');
 
 // Each process has its own Firestore project, so test files run in parallel on one emulator.
 const projectId = `demo-test-${randomUUID().slice(0, 8)}`;
 const emulatorUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1`;
 const databasePath = `projects/${projectId}/databases/(default)`;
-
-// The SDK retries an expired transaction by Firestore's message, which the emulator words otherwise.
-const retryClosedTransactions = (firestore) => {
-  const runTransaction = firestore.runTransaction.bind(firestore);
-  firestore.runTransaction = (operation) =>
-    runTransaction(operation).catch((error) => {
-      if (!error.message.includes('Transaction is invalid or closed')) {
-        throw error;
-      }
-      return firestore.runTransaction(operation);
-    });
-};
 
 const connectTestDatabase = () => {
   assert.ok(process.env.FIRESTORE_EMULATOR_HOST, 'Run the backend tests with npm run test:backend');
