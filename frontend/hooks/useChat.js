@@ -1,6 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { clearCachedChat } from '../services/chatCache';
+import {
+  addChatQuestion,
+  clearChatQuestions,
+  removeChatQuestion,
+  selectChatQuestions,
+  setChatQuestionError,
+} from '../store/chatQuestionsSlice';
 import { groupIntoExchanges } from '../utils/chat';
 import { useAiRequest } from './useAiRequest';
 import { useAnnouncement } from './useAnnouncement';
@@ -15,34 +23,23 @@ import { useAdapters } from './useServices';
 export const useChat = () => {
   const { device } = useAdapters();
   const query = usePagedQuery('listChatMessages', {}, { isPrivate: true });
-  const { variables: request, data: response, error, sendRequest, reset } = useAiRequest();
-  // The mutation holds only the latest request; these failed before it was sent.
-  const [failedQuestions, setFailedQuestions] = useState([]);
+  const dispatch = useDispatch();
+  const { data: response, mutateAsync } = useAiRequest();
   const exchanges = useMemo(() => groupIntoExchanges(query.data ?? []), [query.data]);
   useAnnouncement(response?.text);
 
-  const latestQuestions = request && !response ? [{ ...request, error }] : [];
   // A refresh of the history can also bring an answer whose response was lost.
-  const pendingQuestions = [...failedQuestions, ...latestQuestions].filter(
+  const pendingQuestions = useSelector(selectChatQuestions).filter(
     (question) => !exchanges.some(({ id }) => id === question.id),
   );
 
   const sendQuestion = (text) => {
     const id = pendingQuestions.find((question) => question.text === text)?.id ?? device.createId();
-    setFailedQuestions(pendingQuestions.filter((question) => question.id !== id));
-    sendRequest({ id, kind: 'chat', text });
-  };
-
-  const discardQuestion = ({ id }) => {
-    setFailedQuestions((questions) => questions.filter((question) => question.id !== id));
-    if (id === request?.id) {
-      reset();
-    }
-  };
-
-  const discardAllQuestions = () => {
-    setFailedQuestions([]);
-    reset();
+    dispatch(addChatQuestion({ id, text }));
+    mutateAsync({ id, kind: 'chat', text }).then(
+      () => dispatch(removeChatQuestion(id)),
+      ({ code }) => dispatch(setChatQuestionError({ id, error: { code } })),
+    );
   };
 
   return {
@@ -52,8 +49,8 @@ export const useChat = () => {
     isAwaitingAnswer: pendingQuestions.some((question) => !question.error),
     remainingMessageCount: query.firstPage?.remainingMessageCount,
     sendQuestion,
-    discardQuestion,
-    discardAllQuestions,
+    discardQuestion: ({ id }) => dispatch(removeChatQuestion(id)),
+    discardAllQuestions: () => dispatch(clearChatQuestions()),
   };
 };
 

@@ -1,5 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { achievementsSlice } from './achievementsSlice';
+import { chatQuestionsSlice } from './chatQuestionsSlice';
 import { pendingWritesSlice } from './pendingWritesSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
@@ -15,5 +16,6 @@ export const createStore = () =>
       toastsSlice,
       achievementsSlice,
       writeRetrySlice,
+      chatQuestionsSlice,
     ),
   });

@@ -138,6 +138,20 @@ test('a failed question that is edited gets a new id', async () => {
   expect(secondRequest.id).not.toBe(firstRequest.id);
 });
 
+test('a question that fails after the member has left is there when they return', async () => {
+  let loseConnection;
+  await renderSentQuestion(() => new Promise((resolve, reject) => (loseConnection = reject)));
+  await pressControl('Volver');
+  loseConnection(new Error('Network Error'));
+  await settleApp();
+
+  await pressControl('Diversión', 'tab');
+  await pressControl('Asistente IA');
+
+  expect(screen.getByText('Algo lento')).toBeVisible();
+  expect(screen.getByText(FAILURE_MESSAGE)).toBeVisible();
+});
+
 const sendQuestionAfterFailure = async (generateAiResponse) => {
   const app = await renderSentQuestion(refuseWith(502, 'aiFailed'));
   app.backend.responses.generateAiResponse = generateAiResponse;
