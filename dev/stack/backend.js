@@ -17,12 +17,16 @@ const startWorkers = (ports) => {
   return Promise.allSettled(times(WARM_WORKER_COUNT, sendRequest));
 };
 
+// A git checkout can remove the file for a moment; its return reloads the emulator anyway.
+const touchEntryPoint = () =>
+  fs.utimes(getRootPath('dev/backend/index.js'), new Date(), new Date(), () => {});
+
 // The emulator watches only dev/backend, and reloads when a file there gets a new timestamp.
 const watchBackendSource = () => {
   const ignored = ['node_modules', 'test'].map((name) => getRootPath('backend', name));
   const watcher = chokidar
     .watch(getRootPath('backend'), { ignored, ignoreInitial: true })
-    .on('all', () => fs.utimesSync(getRootPath('dev/backend/index.js'), new Date(), new Date()));
+    .on('all', touchEntryPoint);
   addCleanup(() => watcher.close());
 };
 
