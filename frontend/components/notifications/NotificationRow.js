@@ -71,7 +71,7 @@ const NotificationRow = ({ notification, now }) => {
       </View>
       <Column isFlexible style={styles.text}>
         <View style={styles.heading}>
-          <AppText variant="overline" color={color}>
+          <AppText variant="overline" color={color} style={styles.label}>
             {label}
           </AppText>
           <View style={styles.status}>
@@ -135,6 +135,7 @@ const useStyles = createUseStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  label: { maxWidth: '100%' },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   unreadMark: { width: 10, height: 10, borderRadius: RADII.pill, backgroundColor: colors.accent },
 }));
