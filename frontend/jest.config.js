@@ -44,6 +44,8 @@ const buildPhoneProject = (platform) => ({
 module.exports = {
   // The first test of a file also pays for loading the app's modules.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...SHARED_OPTIONS,

@@ -54,6 +54,8 @@ const createAppDriver = async (
     if (fontScale !== 1) {
       url.searchParams.set('fontScale', fontScale);
     }
+    // Otherwise the previous page can start a request during the load, and it never ends.
+    await page.goto('about:blank');
     await page.goto(url.href, { waitUntil: 'domcontentloaded' });
     await page.waitForFunction(pageScripts.isAppRendered);
   };
