@@ -23,7 +23,13 @@ const BandRow = ({ band, detail = band.city, action, onPress }) => {
         onPress={onPress ?? (() => navigation.push('BandDetail', { id: band.id }))}
         style={styles.summary}
       />
-      {action ?? <FavouriteButton targetType="band" target={band} />}
+      {action ?? (
+        <FavouriteButton
+          targetType="band"
+          target={band}
+          variant={isExtraLargeText ? 'raised' : 'plain'}
+        />
+      )}
     </Row>
   );
 };

@@ -41,7 +41,7 @@ const NoRivalState = ({ band, onNext }) => {
       artwork="flames-amber"
       title={t('battle.emptyTitle')}
       message={t('battle.emptyMessage')}
-      action={{ title: t('states.deletedAction'), onPress: navigation.goBack }}
+      action={{ title: t('games.chooseOther'), onPress: navigation.goBack }}
     />
   );
 };

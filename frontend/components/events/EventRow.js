@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
+    rowGap: 2,
     marginBottom: 2,
   },
   actionOverImage: { position: 'absolute', top: 14, right: SPACING.sm },

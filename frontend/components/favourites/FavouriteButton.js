@@ -5,7 +5,7 @@ import { useFavourite } from '../../hooks/useFavourites';
 import { formatShortEventDate } from '../../utils/eventText';
 import IconButton from '../ui/IconButton';
 
-const ACTIVE_COLORS = { plain: 'accent', overlay: 'onArtworkAccent' };
+const ACTIVE_COLORS = { plain: 'accent', raised: 'accent', overlay: 'onArtworkAccent' };
 
 /** The heart of a band or an event. `targetType` is `band` or `event`. */
 const FavouriteButton = ({ targetType, target, variant = 'plain' }) => {

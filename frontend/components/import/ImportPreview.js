@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.lg },
   header: { paddingVertical: SPACING.xs },
   empty: { paddingVertical: SPACING.xl },
-  footer: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.sm },
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.md },
 });
 
 export default ImportPreview;

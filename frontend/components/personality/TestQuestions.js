@@ -21,7 +21,8 @@ const TestQuestions = ({ testType, onFinish }) => {
   const { t } = useTranslation();
   const { device } = useAdapters();
   const { isLargeText } = useTheme();
-  const hasArtwork = !useIsShortScreen() && !isLargeText;
+  const isShortScreen = useIsShortScreen();
+  const hasArtwork = !isShortScreen && !isLargeText;
   const [answers, setAnswers] = useState([]);
   const [questionIndex, setQuestionIndex] = useState(0);
   const { questions } = PERSONALITY_TESTS[testType];
@@ -54,7 +55,7 @@ const TestQuestions = ({ testType, onFinish }) => {
   return (
     <Screen>
       <QuestionHeader questionIndex={questionIndex} questionCount={questions.length} />
-      <ScrollContent key={questionIndex} gap="sm" footer={previousButton}>
+      <ScrollContent key={questionIndex} gap="sm" footer={!isShortScreen && previousButton}>
         {hasArtwork && <Artwork recordId={questions[questionIndex].id} style={styles.artwork} />}
         <Question overline={t(`${testType}.title`)} text={text}>
           {options.map((option, index) => (
@@ -69,6 +70,7 @@ const TestQuestions = ({ testType, onFinish }) => {
             />
           ))}
         </Question>
+        {isShortScreen && previousButton}
       </ScrollContent>
       <DiscardChangesGuard
         hasChanges={answers.length > 0}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTestResults } from '../../hooks/useTestResults';
-import { RADII } from '../../theme';
+import { RADII, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/catalogueText';
 import { formatInstant } from '../../utils/dates';
 import { buildTestResultShare } from '../../utils/testResultShare';
@@ -14,6 +14,7 @@ import Chip from '../ui/Chip';
 import ChipRow from '../ui/ChipRow';
 import ListRow from '../ui/ListRow';
 import Notice from '../ui/Notice';
+import Row from '../ui/Row';
 import RowText from '../ui/RowText';
 import Section from '../ui/Section';
 import Skeleton, { SkeletonRows } from '../ui/Skeleton';
@@ -39,10 +40,14 @@ const ResultRow = ({ result }) => {
 const NoResults = ({ query }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   if (query.data) {
     return (
       <Card>
-        <RowText title={t('personality.emptyTitle')} detail={t('personality.emptyMessage')} />
+        <Row>
+          {!isLargeText && <Artwork artwork="cathedral-cobalt" style={styles.image} />}
+          <RowText title={t('personality.emptyTitle')} detail={t('personality.emptyMessage')} />
+        </Row>
         <ChipRow>
           {TEST_TYPES.map((testType) => (
             <Chip

@@ -13,6 +13,8 @@ import Row from '../ui/Row';
 import Touchable from '../ui/Touchable';
 import TextEditSheet from './TextEditSheet';
 
+const MAX_HEADLINE_LENGTH = 24;
+
 const validateTitle = createTextValidator(setlistSchema.properties.title);
 
 const SetlistHeader = ({ setlist, onRename }) => {
@@ -30,7 +32,9 @@ const SetlistHeader = ({ setlist, onRename }) => {
           onPress={() => setIsRenaming(true)}
           style={styles.title}
         >
-          <AppText variant="headline">{setlist.title}</AppText>
+          <AppText variant={setlist.title.length > MAX_HEADLINE_LENGTH ? 'section' : 'headline'}>
+            {setlist.title}
+          </AppText>
           <Icon name="create-outline" size={20} color="textSecondary" />
         </Touchable>
         <AppText variant="caption" color="textSecondary">

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { RADII } from '../../theme';
+import { RADII, createUseStyles, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/catalogueText';
 import { SETLIST_ARTWORK, formatSongCount } from '../../utils/setlists';
 import Artwork from '../ui/Artwork';
@@ -16,6 +15,8 @@ export const SetlistRowsSkeleton = ({ rowCount }) => (
 );
 
 const SetlistRow = ({ setlist }) => {
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
   const navigation = useNavigation();
   return (
     <ListRow
@@ -23,12 +24,14 @@ const SetlistRow = ({ setlist }) => {
       title={setlist.title}
       detail={joinDetails(setlist.bandName, formatSongCount(setlist))}
       onPress={() => navigation.navigate('SetlistEditor', { setlist })}
+      style={isLargeText && styles.dividedRow}
     />
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createUseStyles((colors) => ({
+  dividedRow: { borderBottomWidth: 1, borderColor: colors.outline },
   image: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: RADII.image },
-});
+}));
 
 export default SetlistRow;

@@ -2,6 +2,8 @@ import { MIN_SONG_COUNT, songSchema } from '@estruendo/common/schemas/setlist';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useToast } from '../../hooks/useToast';
+import { useTheme } from '../../theme';
 import { createTextValidator } from '../../utils/textValidation';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
@@ -33,6 +35,8 @@ export const NewSongSheet = ({ draft, onClose }) => {
 /** Renames, moves or removes the song at `index` of a useSetlistDraft `draft`. */
 export const EditSongSheet = ({ draft, index, onClose }) => {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const { showInfo } = useToast();
   const [removalError, setRemovalError] = useState(null);
   const song = draft.songs[index];
   const title = t('setlists.songPosition', { position: index + 1, songCount: draft.songs.length });
@@ -44,6 +48,10 @@ export const EditSongSheet = ({ draft, index, onClose }) => {
     } else {
       onClose();
       draft.removeSong(song);
+      // At large text the undo notice is at the end of the list, out of sight.
+      if (isLargeText) {
+        showInfo(t('setlists.songRemoved', { title: song.title }));
+      }
     }
   };
 

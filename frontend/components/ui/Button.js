@@ -87,7 +87,7 @@ const useStyles = createUseStyles((colors) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.pill,
   },
-  narrowPadding: { paddingHorizontal: SPACING.sm },
+  narrowPadding: { paddingHorizontal: SPACING.sm, borderRadius: RADII.card },
   title: { minWidth: 0 },
   regular: { minHeight: MIN_HEIGHTS.button },
   primary: { backgroundColor: colors.accentFill },

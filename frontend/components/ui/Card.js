@@ -23,7 +23,7 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
-  wide: { marginHorizontal: -PADDING },
+  wide: { marginHorizontal: -SPACING.md, paddingHorizontal: SPACING.md },
   list: { gap: 0, paddingVertical: SPACING.xs },
 }));
 

@@ -6,12 +6,16 @@ import Column from './Column';
 import Icon from './Icon';
 import Row from './Row';
 
-/** An inline message. `color` tints its icon; `action` holds the props of a text Button. */
+/** An inline message. `color` tints its icon or bar; `action` holds the props of a text Button. */
 const Notice = ({ icon, color = 'warning', title, message, action }) => {
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { colors, isLargeText } = useTheme();
   return (
-    <Row isStackable gap="sm" style={styles.notice}>
+    <Row
+      isStackable
+      gap="sm"
+      style={[styles.notice, isLargeText && [styles.colorBar, { borderColor: colors[color] }]]}
+    >
       {!isLargeText && <Icon name={icon} size={20} color={color} />}
       <Column isFlexible>
         <View accessible role="alert" aria-live="polite" style={styles.text}>
@@ -36,6 +40,7 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.surfaceRaised,
   },
+  colorBar: { borderLeftWidth: SPACING.xs, paddingLeft: SPACING.sm },
   text: { paddingVertical: SPACING.md },
   title: { fontFamily: FONTS.bold },
 }));

@@ -14,7 +14,7 @@ const OptionRow = ({ isSelected, role = 'radio', ...props }) => {
       trailing={
         <Icon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
+          size={isExtraLargeText ? 44 : 24}
           color={isSelected ? 'accent' : 'textSecondary'}
         />
       }

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useImperativeHandle, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SCREEN_PADDING, SPACING, useTheme } from '../../theme';
+import { SCREEN_PADDING, SPACING, createUseStyles, useTheme } from '../../theme';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /**
@@ -9,13 +9,16 @@ import { usePullToRefresh } from './usePullToRefresh';
  * main buttons: pinned below the body, or at its end when large text would fill the screen.
  */
 const ScrollContent = ({ ref, hero, footer, gap = 'xl', onRefresh, children, ...props }) => {
+  const styles = useStyles();
   const { isLargeText } = useTheme();
   const refreshControl = usePullToRefresh(onRefresh);
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
   useImperativeHandle(ref, () => scrollRef.current);
 
-  const footerView = footer ? <View style={styles.footer}>{footer}</View> : null;
+  const footerView = footer ? (
+    <View style={[styles.footer, !isLargeText && styles.pinnedFooter]}>{footer}</View>
+  ) : null;
   return (
     <>
       <ScrollView
@@ -34,7 +37,7 @@ const ScrollContent = ({ ref, hero, footer, gap = 'xl', onRefresh, children, ...
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createUseStyles((colors) => ({
   container: { flexGrow: 1 },
   body: {
     flexGrow: 1,
@@ -48,6 +51,11 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
-});
+  pinnedFooter: {
+    paddingTop: SPACING.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.surfaceRaised,
+  },
+}));
 
 export default ScrollContent;

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Animated, Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
-import { MIN_HEIGHTS, RADII, SCREEN_PADDING, SPACING, createUseStyles } from '../../theme';
+import {
+  MIN_HEIGHTS,
+  RADII,
+  SCREEN_PADDING,
+  SPACING,
+  createUseStyles,
+  useTheme,
+} from '../../theme';
 import Section from './Section';
 import Touchable from './Touchable';
 
@@ -16,6 +23,7 @@ const SLIDE_DISTANCE = 240;
 const Sheet = ({ title, action, isTall = false, footer, onClose, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const progress = useAnimatedNumber(1, { initialValue: 0 });
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
@@ -43,6 +51,7 @@ const Sheet = ({ title, action, isTall = false, footer, onClose, children }) => 
             style={[
               styles.sheet,
               isTall && styles.tall,
+              isTall && isLargeText && styles.fullHeight,
               { paddingBottom: insets.bottom, transform: [{ translateY }] },
             ]}
           >
@@ -70,11 +79,13 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   tall: { flexGrow: 3, flexBasis: 0 },
+  fullHeight: { flexGrow: 100 },
   handle: {
     alignSelf: 'center',
     width: 40,
     height: 4,
     marginTop: SPACING.md,
+    marginBottom: SPACING.xs,
     borderRadius: RADII.pill,
     backgroundColor: colors.outline,
   },

@@ -24,8 +24,9 @@ const SetlistEditorScreen = ({ route: { params } }) => {
     params.setlist,
   );
 
+  const isBarPinned = hasChanges && !isLargeText;
   const saveBar = (
-    <Column gap="sm" style={!isLargeText && styles.pinnedBar}>
+    <Column gap="sm" style={isBarPinned && styles.pinnedBar}>
       {draft.removedSong && hasChanges && (
         <Notice
           icon="trash-outline"
@@ -59,7 +60,7 @@ const SetlistEditorScreen = ({ route: { params } }) => {
         footer={
           <>
             <AddSongButton draft={draft} />
-            {isLargeText && saveBar}
+            {!isBarPinned && saveBar}
             <AiDisclaimer responseId={params.setlist.id} />
             {isStored && (
               <DeleteSetlistButton title={draft.setlist.title} onDelete={deleteSetlist} />
@@ -67,7 +68,7 @@ const SetlistEditorScreen = ({ route: { params } }) => {
           </>
         }
       />
-      {!isLargeText && saveBar}
+      {isBarPinned && saveBar}
       <DiscardChangesGuard hasChanges={hasChanges} />
     </Screen>
   );

@@ -6,7 +6,7 @@ import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import ScrollContent from '../../components/ui/ScrollContent';
 import SearchField from '../../components/ui/SearchField';
-import Skeleton, { SkeletonBlock } from '../../components/ui/Skeleton';
+import Skeleton, { SkeletonBlock, SkeletonLines } from '../../components/ui/Skeleton';
 import StateView from '../../components/ui/StateView';
 import TabHeader from '../../components/ui/TabHeader';
 import FeaturedVideo, { FEATURED_VIDEO_HEIGHT } from '../../components/videos/FeaturedVideo';
@@ -23,7 +23,10 @@ const VideosSkeleton = () => (
     <SkeletonBlock height={FEATURED_VIDEO_HEIGHT} />
     <Grid>
       {Array.from({ length: 6 }, (_, index) => (
-        <SkeletonBlock key={index} height={120} />
+        <Column key={index} gap="sm">
+          <SkeletonBlock height={96} />
+          <SkeletonLines lineCount={2} />
+        </Column>
       ))}
     </Grid>
   </Skeleton>

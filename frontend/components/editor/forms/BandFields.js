@@ -1,4 +1,5 @@
 import { MAX_BAND_GENRE_COUNT, MAX_BAND_NAME_LENGTH } from '@estruendo/common/schemas/band';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getGenreOptions } from '../../../utils/catalogueText';
 import FormField from '../../form/FormField';
@@ -10,6 +11,11 @@ import RecordTextField from './RecordTextField';
 
 const BandFields = ({ form: { control } }) => {
   const { t } = useTranslation();
+  const [mainGenre] = useWatch({ control, name: 'genres' });
+  const genreOptions = getGenreOptions().map(({ value, title }) => ({
+    value,
+    title: value === mainGenre ? t('editor.labels.mainGenre', { genre: title }) : title,
+  }));
   return (
     <>
       <RecordTextField
@@ -26,7 +32,7 @@ const BandFields = ({ form: { control } }) => {
         component={ChipsField}
         label={t('editor.fields.genres')}
         hint={t('editor.hints.genres', { limit: MAX_BAND_GENRE_COUNT })}
-        options={getGenreOptions()}
+        options={genreOptions}
       />
       <Section title={t('editor.labels.optionalSection')} />
       <RecordTextField control={control} name="formedYear" inputMode="numeric" />
