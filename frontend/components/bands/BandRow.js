@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING, useTheme } from '../../theme';
 import { formatGenres, joinDetails } from '../../utils/catalogueText';
@@ -44,4 +45,4 @@ const styles = StyleSheet.create({
   summary: { width: '100%', flexShrink: 1, paddingVertical: 6 },
 });
 
-export default BandRow;
+export default memo(BandRow);

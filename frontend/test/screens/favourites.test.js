@@ -63,6 +63,20 @@ test('a FavouriteButton renders no other row, from the tap to the response', asy
   expect(new Set(names)).toEqual(new Set(['Fecha 1']));
 });
 
+test('a FavouriteButton in the bands browser renders no other row', async () => {
+  await renderFavourites(
+    'bands',
+    {},
+    { listBands: buildPage(events.flatMap(({ bands }) => bands)) },
+  );
+  Touchable.mockClear();
+
+  await pressControl('Añadir Banda 1 a favoritos');
+
+  const names = Touchable.mock.calls.flatMap(([{ label }]) => label.match(/Banda \d/g) ?? []);
+  expect(new Set(names)).toEqual(new Set(['Banda 1']));
+});
+
 test('a refresh does not undo a pending favourite', async () => {
   const app = await renderFavourites('agenda', {}, { toggleFavourite: neverRespond });
   await pressControl(ADD_LABEL);
