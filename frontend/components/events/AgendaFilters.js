@@ -20,7 +20,7 @@ const AgendaFilters = () => {
   const { isExtraLargeText } = useTheme();
   const { filters, filterCount, changeFilters } = useAgendaFilters();
   const [rememberedFilters] = useState(filters);
-  const [isCollapsed, setIsCollapsed] = useState(isExtraLargeText);
+  const [isCollapsed, setIsCollapsed] = useState(true);
 
   const toggleFavouritesOnly = () => {
     if (accountId) {

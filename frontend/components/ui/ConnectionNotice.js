@@ -6,13 +6,13 @@ import Notice from './Notice';
 /** While offline, says in `message` what needs a connection. */
 const ConnectionNotice = ({ message }) => {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isExtraLargeText } = useTheme();
   return (
     useIsOffline() && (
       <Notice
         icon="cloud-offline-outline"
         title={t('offline.title')}
-        message={isLargeText ? null : message}
+        message={isExtraLargeText ? null : message}
       />
     )
   );

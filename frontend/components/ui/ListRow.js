@@ -19,7 +19,7 @@ const ListRow = ({
   style,
   ...props
 }) => {
-  const { isLargeText } = useTheme();
+  const { isLargeText, isExtraLargeText } = useTheme();
   return (
     <Touchable
       label={[title, detail].filter(Boolean).join(', ')}
@@ -29,7 +29,7 @@ const ListRow = ({
       {!isLargeText && (icon ? <Icon name={icon} color={color} /> : leading)}
       <RowText title={title} detail={detail} color={color} />
       {trailing}
-      {trailing === undefined && !isLargeText && (
+      {trailing === undefined && !isExtraLargeText && (
         <Icon name="chevron-forward" size={20} color="textSecondary" />
       )}
     </Touchable>

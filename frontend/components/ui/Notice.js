@@ -29,7 +29,9 @@ const Notice = ({ icon, color = 'warning', title, message, action }) => {
           </AppText>
         </View>
       </Column>
-      {action && <Button variant="text" isCompact {...action} />}
+      {action && (
+        <Button variant="text" isCompact style={isLargeText && styles.stackedAction} {...action} />
+      )}
     </Row>
   );
 };
@@ -41,6 +43,7 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.surfaceRaised,
   },
   colorBar: { borderLeftWidth: SPACING.xs, paddingLeft: SPACING.sm },
+  stackedAction: { alignSelf: 'flex-start' },
   text: { paddingVertical: SPACING.md },
   title: { fontFamily: FONTS.bold },
 }));

@@ -17,10 +17,15 @@ const StateView = ({ artwork, title, message, action }) => {
       <AppText variant="headline" role="heading" align="center" style={styles.title}>
         {title}
       </AppText>
-      <AppText color="textSecondary" align="center" style={styles.message}>
+      <AppText color="textSecondary" align="center" style={styles.fullWidth}>
         {message}
       </AppText>
-      {action && <Button style={[styles.action, !isLargeText && styles.inset]} {...action} />}
+      {action && (
+        <Button
+          style={[styles.action, isLargeText ? styles.fullWidth : styles.inset]}
+          {...action}
+        />
+      )}
     </View>
   );
 };
@@ -35,7 +40,7 @@ const styles = StyleSheet.create({
   },
   inset: { paddingHorizontal: SPACING.xl },
   title: { alignSelf: 'stretch', marginTop: SPACING.md },
-  message: { alignSelf: 'stretch' },
+  fullWidth: { alignSelf: 'stretch' },
   action: { marginTop: SPACING.lg, minWidth: 152 },
 });
 

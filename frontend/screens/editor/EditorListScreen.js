@@ -14,7 +14,7 @@ import StateView from '../../components/ui/StateView';
 import { useEditorList } from '../../hooks/useEditorRecords';
 import { useSearchField } from '../../hooks/useSearch';
 
-const STATUS_FILTERS = ['upcoming', 'postponed', 'cancelled', undefined];
+const STATUS_FILTERS = ['upcoming', undefined, 'postponed', 'cancelled'];
 
 const StatusChips = ({ value, onChange }) => {
   const { t } = useTranslation();

@@ -73,7 +73,10 @@ const VideoGrid = ({ query, search }) => {
         </Column>
       }
       renderItem={({ item }) => (
-        <VideoCard video={item} style={[styles.card, !isLargeText && styles.halfWidth]} />
+        <VideoCard
+          video={item}
+          style={[styles.card, isLargeText ? styles.fullWidth : styles.halfWidth]}
+        />
       )}
       skeleton={<VideosSkeleton />}
       empty={!featuredVideo && empty}
@@ -103,6 +106,7 @@ const VideosScreen = () => {
 const styles = StyleSheet.create({
   row: { justifyContent: 'space-between' },
   card: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  fullWidth: { paddingBottom: SPACING.lg },
   halfWidth: { width: '48.3%' },
 });
 
