@@ -10,14 +10,14 @@ import AchievementBadge from './AchievementBadge';
 /** Announces the achievement `kind`. After `seenDelayMs` it counts as seen, and has no banner. */
 const NewAchievementCard = ({ kind, seenDelayMs = 0, style }) => {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isExtraLargeText } = useTheme();
   const title = t('achievements.announcement', { title: t(`achievements.kinds.${kind}.title`) });
   useAnnouncement(title);
   useMarkAchievementSeen(kind, seenDelayMs);
   return (
     <Card style={style}>
       <Row>
-        {!isLargeText && <AchievementBadge kind={kind} isEarned size={44} />}
+        {!isExtraLargeText && <AchievementBadge kind={kind} isEarned size={44} />}
         <RowText
           title={title}
           detail={!isLargeText && t(`achievements.kinds.${kind}.requirement`)}

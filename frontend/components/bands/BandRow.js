@@ -13,7 +13,7 @@ export const BAND_IMAGE_SIZE = 52;
 /** `detail` follows the genres. By default a tap opens the band and `action` is its heart. */
 const BandRow = ({ band, detail = band.city, action, onPress }) => {
   const navigation = useNavigation();
-  const { isExtraLargeText } = useTheme();
+  const { isLargeText, isExtraLargeText } = useTheme();
   return (
     <Row gap="xs" style={isExtraLargeText && styles.stackedRow}>
       <ListRow
@@ -22,7 +22,7 @@ const BandRow = ({ band, detail = band.city, action, onPress }) => {
         detail={joinDetails(formatGenres(band.genres.slice(0, 2)), detail)}
         trailing={null}
         onPress={onPress ?? (() => navigation.push('BandDetail', { id: band.id }))}
-        style={styles.summary}
+        style={[styles.summary, isLargeText && styles.spacedSummary]}
       />
       {action ?? (
         <FavouriteButton
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     gap: 0,
     paddingBottom: SPACING.xl,
   },
+  spacedSummary: { paddingTop: SPACING.lg },
   summary: { width: '100%', flexShrink: 1, paddingVertical: 6 },
 });
 

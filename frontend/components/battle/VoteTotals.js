@@ -57,8 +57,10 @@ const VoteTotals = ({ battle, totals, winnerId }) => {
           </View>
         ))}
       </Row>
-      {voteCount > 0 && <VoteBar ratioA={percentageA / 100} colorA={colorA} colorB={colorB} />}
-      <AppText variant="caption" color="textSecondary" align="center">
+      {voteCount > 0 && !isLargeText && (
+        <VoteBar ratioA={percentageA / 100} colorA={colorA} colorB={colorB} />
+      )}
+      <AppText variant="caption" color="textSecondary" align={isLargeText ? 'left' : 'center'}>
         {caption}
       </AppText>
     </FadeIn>

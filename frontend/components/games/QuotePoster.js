@@ -11,15 +11,17 @@ import Button from '../ui/Button';
 import HeaderBar from '../ui/HeaderBar';
 import Poster from '../ui/Poster';
 import Screen from '../ui/Screen';
+import { useStatementVariant } from './useStatementVariant';
 
 /** `quote` on artwork that fills the screen. `children` go above the share button. */
 const QuotePoster = ({ quote, children }) => {
   const { t } = useTranslation();
-  const { colors, isLargeText } = useTheme();
+  const { colors } = useTheme();
   const isFocused = useIsFocused();
   const shareCard = useShareCard();
   const share = buildQuoteShare(quote);
   const { image, overline, title, titleVariant } = share.card;
+  const variant = useStatementVariant(titleVariant);
   return (
     <Screen>
       {isFocused && <StatusBar style="light" />}
@@ -37,7 +39,7 @@ const QuotePoster = ({ quote, children }) => {
           <AppText variant="overline" color="onArtworkAccent">
             {overline}
           </AppText>
-          <AppText variant={isLargeText ? 'button' : titleVariant} color="onArtwork" role="heading">
+          <AppText variant={variant} color="onArtwork" role="heading">
             {title}
           </AppText>
           <AppText color="onArtwork">{quote.attribution}</AppText>

@@ -8,13 +8,13 @@ import { OUTCOME_MARKS } from './outcomeMarks';
 
 const AnswerFeedback = ({ question, outcome, onLayout }) => {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isExtraLargeText } = useTheme();
   const { options, correctIndex, explanation } = question;
   const title = t(`trivia.outcomes.${outcome}`);
   const solution = outcome !== 'correct' && t('trivia.solution', { option: options[correctIndex] });
   useAnnouncement([title, solution, explanation].filter(Boolean).join('. '));
   return (
-    <Card style={[styles.card, isLargeText && styles.fullWidth]} onLayout={onLayout}>
+    <Card style={[styles.card, isExtraLargeText && styles.fullWidth]} onLayout={onLayout}>
       <AppText variant="section" color={OUTCOME_MARKS[outcome].color}>
         {title}
       </AppText>

@@ -1,5 +1,7 @@
 import { TIMEOUT_ANSWER } from '@estruendo/common/trivia';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING, useTheme } from '../../theme';
 import { getAnswerOutcomes } from '../../utils/triviaRound';
 import AnswerOption from '../games/AnswerOption';
 import Question from '../games/Question';
@@ -13,6 +15,7 @@ import TriviaTimer from './TriviaTimer';
 /** The current question of `round`, with its timer until it is answered and its feedback after. */
 const TriviaQuestion = ({ round, onAnswer, onAdvance }) => {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const { scrollRef, scrollToResult } = useScrollToResult();
   const question = round.questions[round.questionIndex];
   const outcome = getAnswerOutcomes(round)[round.questionIndex];
@@ -28,33 +31,41 @@ const TriviaQuestion = ({ round, onAnswer, onAdvance }) => {
   );
 
   return (
-    <ScrollContent ref={scrollRef} gap="lg" footer={outcome && advanceButton}>
-      <Question
-        overline={t(`trivia.difficulties.${question.difficulty}`)}
-        accessory={!outcome && timer}
-        text={question.text}
-      >
-        {question.options.map((option, index) => (
-          <AnswerOption
-            key={index}
-            index={index}
-            text={option}
-            label={
-              optionOutcomes[index]
-                ? t(`trivia.optionLabels.${optionOutcomes[index]}`, { option })
-                : option
-            }
-            mark={OUTCOME_MARKS[optionOutcomes[index]]}
-            isDisabled={Boolean(outcome)}
-            onPress={() => onAnswer(index)}
-          />
-        ))}
-      </Question>
-      {outcome && (
-        <AnswerFeedback question={question} outcome={outcome} onLayout={scrollToResult} />
-      )}
-    </ScrollContent>
+    <>
+      {/* Large text pushes the options far down, and the timer must stay in view. */}
+      {isLargeText && !outcome && <View style={styles.pinnedTimer}>{timer}</View>}
+      <ScrollContent ref={scrollRef} gap="lg" footer={outcome && advanceButton}>
+        <Question
+          overline={t(`trivia.difficulties.${question.difficulty}`)}
+          accessory={!isLargeText && !outcome && timer}
+          text={question.text}
+        >
+          {question.options.map((option, index) => (
+            <AnswerOption
+              key={index}
+              index={index}
+              text={option}
+              label={
+                optionOutcomes[index]
+                  ? t(`trivia.optionLabels.${optionOutcomes[index]}`, { option })
+                  : option
+              }
+              mark={OUTCOME_MARKS[optionOutcomes[index]]}
+              isDisabled={Boolean(outcome)}
+              onPress={() => onAnswer(index)}
+            />
+          ))}
+        </Question>
+        {outcome && (
+          <AnswerFeedback question={question} outcome={outcome} onLayout={scrollToResult} />
+        )}
+      </ScrollContent>
+    </>
   );
 };
+
+const styles = StyleSheet.create({
+  pinnedTimer: { alignSelf: 'center', paddingBottom: SPACING.xs },
+});
 
 export default TriviaQuestion;
