@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccountId } from '../../hooks/useAccountId';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { getAiErrorMessage, isDailyLimitError } from '../../utils/aiErrors';
 import FormScrollContent from '../form/FormScrollContent';
 import AppText from '../ui/AppText';
@@ -44,6 +45,7 @@ const RequestStatus = ({ request: { data, error, reset } }) => {
 /** The screen of a useAiForm `form`. `textsKey` is the locale section with its titles. */
 const AiFormScreen = ({ form, textsKey, artwork, actions, children }) => {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const { isPending } = form.request;
   return (
     <Screen hasGradient>
@@ -63,9 +65,14 @@ const AiFormScreen = ({ form, textsKey, artwork, actions, children }) => {
         }
       >
         <ConnectionNotice message={t('ai.offline')} />
-        <Poster image={{ artwork }} minHeight={170} style={styles.poster}>
+        <Poster
+          image={{ artwork }}
+          minHeight={isShortScreen ? 120 : 170}
+          fadeHeight={isShortScreen ? 32 : undefined}
+          style={styles.poster}
+        >
           <PosterText
-            titleVariant="display"
+            titleVariant={isShortScreen ? 'section' : 'display'}
             title={t(`${textsKey}.headline`)}
             detail={t(`${textsKey}.introduction`)}
           />

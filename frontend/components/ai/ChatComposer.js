@@ -13,7 +13,7 @@ const MAX_INPUT_HEIGHT = 160;
 const ChatComposer = ({ text, canSend, onChangeText, onSend, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isExtraLargeText } = useTheme();
   const { isAvailable, isListening, toggleDictation, cancelDictation } = useDictation(
     text,
     onChangeText,
@@ -59,10 +59,10 @@ const ChatComposer = ({ text, canSend, onChangeText, onSend, children }) => {
             onSubmitEditing={sendText}
             style={styles.input}
           />
-          {!isLargeText && microphoneButton}
+          {!isExtraLargeText && microphoneButton}
         </Row>
         <Column style={styles.buttons}>
-          {isLargeText && microphoneButton}
+          {isExtraLargeText && microphoneButton}
           <IconButton
             variant="primary"
             icon="arrow-up"

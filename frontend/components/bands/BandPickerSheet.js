@@ -60,8 +60,8 @@ const BandPickerSheet = ({
   const { fieldProps, searchText } = useSearchField();
   const query = useBandOptions(searchText);
   const isMultiple = selectedIds !== undefined;
-  const { isLargeText } = useTheme();
-  const hasPinnedButton = isMultiple && !isLargeText;
+  const { isExtraLargeText } = useTheme();
+  const hasPinnedButton = isMultiple && !isExtraLargeText;
   const doneAction = { title: t('bandPicker.done'), onPress: onClose };
   const typedName = fieldProps.value.trim();
   const groups = [
@@ -80,7 +80,7 @@ const BandPickerSheet = ({
     <Sheet
       isTall
       title={title ?? t('bandPicker.title')}
-      action={isMultiple && isLargeText ? doneAction : undefined}
+      action={isMultiple && isExtraLargeText ? doneAction : undefined}
       footer={
         (hasPinnedButton || Boolean(error)) && (
           <>

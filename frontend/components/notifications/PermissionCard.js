@@ -7,7 +7,7 @@ import ListRow from '../ui/ListRow';
 /** Leads to the system's prompt or settings while the phone may not show notifications. */
 const PermissionCard = () => {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isExtraLargeText } = useTheme();
   const { permission, requestPermission, openSystemSettings } = usePushPermission();
   const rowProps = {
     undetermined: { icon: 'notifications-outline', color: 'accent', onPress: requestPermission },
@@ -19,8 +19,7 @@ const PermissionCard = () => {
       <Card isList>
         <ListRow
           title={t(`notificationSettings.${permission}.title`)}
-          detail={!isLargeText && t(`notificationSettings.${permission}.detail`)}
-          trailing={isLargeText ? null : undefined}
+          detail={!isExtraLargeText && t(`notificationSettings.${permission}.detail`)}
           {...rowProps}
         />
       </Card>

@@ -8,7 +8,7 @@ import Notice from './Notice';
 /** Says that the app is offline, or that the server is failing to accept the pending writes. */
 const OfflineBanner = () => {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isExtraLargeText } = useTheme();
   const isOffline = useIsOffline();
   const pendingWriteCount = usePendingWriteCount();
   const isRetryingWrite = useIsRetryingWrite();
@@ -23,7 +23,7 @@ const OfflineBanner = () => {
       )
     );
   }
-  const defaultMessage = isLargeText ? null : t('offline.showingSaved');
+  const defaultMessage = isExtraLargeText ? null : t('offline.showingSaved');
   return (
     <Notice
       icon="cloud-offline-outline"
