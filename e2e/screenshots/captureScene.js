@@ -28,10 +28,8 @@ const captureFromOnePage = async (browser, { scene, variants, deviceScaleFactor,
  */
 const captureScene = async (browser, options) => {
   const screenshots = [];
-  // Large text replaces some components, which would close an open sheet, so it has its own page.
-  for (const variants of Object.values(
-    groupBy(options.variants, ({ fontScale }) => fontScale > 1),
-  )) {
+  // A new text size replaces some components and would close an open sheet, so each has its page.
+  for (const variants of Object.values(groupBy(options.variants, 'fontScale'))) {
     screenshots.push(...(await captureFromOnePage(browser, { ...options, variants })));
   }
   return screenshots;
