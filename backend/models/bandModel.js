@@ -1,4 +1,5 @@
 const { buildCountrySortKey } = require('@estruendo/common/countries');
+const { getBandSearchTexts } = require('@estruendo/common/searchTexts');
 const {
   buildSearchPrefixes,
   buildSortKey,
@@ -25,8 +26,6 @@ const BAND_FIELDS = [
 
 const getBands = () => getCollection('bands');
 
-const getSearchTexts = (band) => [band.name, band.city];
-
 const toBand = (document) => pick(document, 'id', BAND_FIELDS);
 
 const toStoredFields = (band) => ({
@@ -40,7 +39,7 @@ const toStoredFields = (band) => ({
     buildSortKey(band.name),
   ].join('\t'),
   shuffleKey: buildShuffleKey(band.id),
-  searchPrefixes: buildSearchPrefixes(getSearchTexts(band)),
+  searchPrefixes: buildSearchPrefixes(getBandSearchTexts(band)),
 });
 
 const findBand = async (id, transaction) => {
@@ -67,7 +66,12 @@ const listBands = async ({ country, city, searchText, cursor }) => {
   if (city) {
     query = query.where('cityKey', '==', normalizeSearchText(city));
   }
-  const pageOptions = { sortFields: ['sortKey'], cursor, searchText, getSearchTexts };
+  const pageOptions = {
+    sortFields: ['sortKey'],
+    cursor,
+    searchText,
+    getSearchTexts: getBandSearchTexts,
+  };
   return mapPage(await readSearchPage(query, pageOptions), toBand);
 };
 

@@ -6,6 +6,7 @@ const {
   matchesEventFilters,
 } = require('@estruendo/common/events');
 const { MAX_EVENT_DURATION_DAYS } = require('@estruendo/common/limits');
+const { getEventSearchTexts } = require('@estruendo/common/searchTexts');
 const { buildSearchPrefixes, normalizeSearchText } = require('@estruendo/common/text');
 const pick = require('lodash/pick');
 const { buildEventKey } = require('../utils/identityKey');
@@ -46,13 +47,6 @@ const MAX_SEARCH_PREFIX_COUNT = 8000;
 
 const getEvents = () => getCollection('events');
 
-const getSearchTexts = (event) => [
-  event.name,
-  event.venue,
-  event.city,
-  ...event.bands.map((band) => band.name),
-];
-
 /** `status` follows the clock; `announcedStatus` is what the editor set. */
 const toEvent = (document, now) => ({
   ...pick(document, 'id', EVENT_FIELDS),
@@ -67,7 +61,7 @@ const toStoredFields = (event) => ({
   expiresAt: getEventExpiry(event),
   cityKey: normalizeSearchText(event.city),
   identityKey: buildEventKey(event),
-  searchPrefixes: buildSearchPrefixes(getSearchTexts(event)).slice(0, MAX_SEARCH_PREFIX_COUNT),
+  searchPrefixes: buildSearchPrefixes(getEventSearchTexts(event)).slice(0, MAX_SEARCH_PREFIX_COUNT),
 });
 
 const findEvent = async (id, now, transaction) => {
@@ -117,7 +111,13 @@ const listUpcomingEvents = async ({ cursor, pageSize, searchText, ...filters }, 
   } else if (filters.genre) {
     query = query.where('genres', 'array-contains', filters.genre);
   }
-  const pageOptions = { sortFields: SORT_FIELDS, cursor, pageSize, searchText, getSearchTexts };
+  const pageOptions = {
+    sortFields: SORT_FIELDS,
+    cursor,
+    pageSize,
+    searchText,
+    getSearchTexts: getEventSearchTexts,
+  };
   const page = await readSearchPage(query, pageOptions);
   // Firestore allows one array filter in a query, so with `bandId`, `genre` is checked in memory.
   const items = page.items.filter((document) => matchesEventFilters(document, filters));
@@ -139,7 +139,7 @@ const listAllEvents = async ({ status, ...pageOptions }, now) => {
     ...pageOptions,
     sortFields: ['startsAt'],
     direction: 'desc',
-    getSearchTexts,
+    getSearchTexts: getEventSearchTexts,
   });
   return mapPage(page, (document) => toEvent(document, now));
 };

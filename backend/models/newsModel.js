@@ -1,3 +1,4 @@
+const { getNewsItemSearchTexts } = require('@estruendo/common/searchTexts');
 const { buildSearchPrefixes, normalizeSearchText } = require('@estruendo/common/text');
 const pick = require('lodash/pick');
 const { writeChanges } = require('./changes');
@@ -20,14 +21,12 @@ const IMPORTED_ITEM_FIELDS = [...NEWS_ITEM_FIELDS, 'firstSeenAt'];
 
 const getNews = () => getCollection('news');
 
-const getSearchTexts = (newsItem) => [newsItem.title, ...newsItem.categories];
-
 const toImportedItem = (document) => pick(document, 'id', IMPORTED_ITEM_FIELDS);
 
 const toStoredFields = (newsItem) => ({
   ...pick(newsItem, IMPORTED_ITEM_FIELDS),
   categoryKeys: newsItem.categories.map(normalizeSearchText),
-  searchPrefixes: buildSearchPrefixes(getSearchTexts(newsItem)),
+  searchPrefixes: buildSearchPrefixes(getNewsItemSearchTexts(newsItem)),
 });
 
 const findNewsItem = async (id) => {
@@ -56,7 +55,7 @@ const listNewsItems = ({ category, searchText, cursor, pageSize }) => {
     cursor,
     pageSize,
     searchText,
-    getSearchTexts,
+    getSearchTexts: getNewsItemSearchTexts,
   });
 };
 

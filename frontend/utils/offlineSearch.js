@@ -1,4 +1,9 @@
 import {
+  getBandSearchTexts,
+  getEventSearchTexts,
+  getNewsItemSearchTexts,
+} from '@estruendo/common/searchTexts';
+import {
   compareNames,
   compareStrings,
   matchesSearchText,
@@ -21,16 +26,15 @@ export const selectBands = (bands, { country, city, searchText = '' }) =>
       (band) =>
         (!country || band.country === country) &&
         (!city || normalizeSearchText(band.city) === normalizeSearchText(city)) &&
-        matchesSearchText([band.name, band.city], searchText),
+        matchesSearchText(getBandSearchTexts(band), searchText),
     )
     .sort(compareBands);
 
 /** Returns what `searchCatalogue` would find among these records. Videos need a connection. */
 export const searchRecords = ({ bands, events, news }, searchText, now) => {
-  const matchesEvent = ({ name, venue, city, bands: lineup }) =>
-    matchesSearchText([name, venue, city, ...lineup.map((band) => band.name)], searchText);
-  const matchesNewsItem = ({ title, categories }) =>
-    matchesSearchText([title, ...categories], searchText);
+  const matchesEvent = (event) => matchesSearchText(getEventSearchTexts(event), searchText);
+  const matchesNewsItem = (newsItem) =>
+    matchesSearchText(getNewsItemSearchTexts(newsItem), searchText);
   return {
     bands: selectBands(bands, { searchText }).slice(0, MAX_RESULT_COUNT),
     events: selectUpcomingEvents(events.filter(matchesEvent), {}, now).slice(0, MAX_RESULT_COUNT),
