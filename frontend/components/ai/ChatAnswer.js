@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePushScreen } from '../../hooks/usePushScreen';
 import { RADII, SPACING, createUseStyles } from '../../theme';
 import { formatGenres, joinDetails } from '../../utils/catalogueText';
 import { formatShortEventDate } from '../../utils/eventText';
@@ -18,7 +18,7 @@ const IMAGE_SIZE = 44;
 /** The assistant's message, with a card for each band and event that it names. */
 const ChatAnswer = ({ question, answer }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const styles = useStyles();
 
   const formatEventDetail = (event) => {
@@ -37,7 +37,7 @@ const ChatAnswer = ({ question, answer }) => {
             leading={<Avatar imageUrl={band.imageUrl} recordId={band.id} size={IMAGE_SIZE} />}
             title={band.name}
             detail={joinDetails(formatGenres(band.genres.slice(0, 1)), band.city)}
-            onPress={() => navigation.push('BandDetail', { id: band.id })}
+            onPress={() => pushScreen('BandDetail', { id: band.id })}
             style={styles.card}
           />
         ))}
@@ -47,7 +47,7 @@ const ChatAnswer = ({ question, answer }) => {
             leading={<Artwork imageUrl={event.imageUrl} recordId={event.id} style={styles.image} />}
             title={event.name}
             detail={formatEventDetail(event)}
-            onPress={() => navigation.push('EventDetail', { id: event.id })}
+            onPress={() => pushScreen('EventDetail', { id: event.id })}
             style={styles.card}
           />
         ))}

@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFavourite } from '../../hooks/useFavourites';
+import { usePushScreen } from '../../hooks/usePushScreen';
 import { SPACING } from '../../theme';
 import Button from '../ui/Button';
 
 const BandActions = ({ band }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const { isFavourite, toggleFavourite } = useFavourite('band', band);
   const favouriteTitle = t(isFavourite ? 'bands.favourite' : 'bands.follow');
   const favouriteAction = t(isFavourite ? 'favourites.remove' : 'favourites.add', {
@@ -28,7 +28,7 @@ const BandActions = ({ band }) => {
         variant="outline"
         icon="flash-outline"
         title={t('bands.addToBattle')}
-        onPress={() => navigation.push('Battle', { bandId: band.id })}
+        onPress={() => pushScreen('Battle', { bandId: band.id })}
         style={styles.action}
       />
     </View>

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { usePushScreen } from '../../hooks/usePushScreen';
 import { SPACING, useTheme } from '../../theme';
 import { formatGenres, joinDetails } from '../../utils/catalogueText';
 import FavouriteButton from '../favourites/FavouriteButton';
@@ -12,7 +12,7 @@ export const BAND_IMAGE_SIZE = 52;
 
 /** `detail` follows the genres. By default a tap opens the band and `action` is its heart. */
 const BandRow = ({ band, detail = band.city, action, onPress }) => {
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const { isLargeText, isExtraLargeText } = useTheme();
   return (
     <Row gap="xs" style={isExtraLargeText && styles.stackedRow}>
@@ -21,7 +21,7 @@ const BandRow = ({ band, detail = band.city, action, onPress }) => {
         title={band.name}
         detail={joinDetails(formatGenres(band.genres.slice(0, 2)), detail)}
         trailing={null}
-        onPress={onPress ?? (() => navigation.push('BandDetail', { id: band.id }))}
+        onPress={onPress ?? (() => pushScreen('BandDetail', { id: band.id }))}
         style={[styles.summary, isLargeText && styles.spacedSummary]}
       />
       {action ?? (

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { usePushScreen } from '../../hooks/usePushScreen';
 import { formatDate } from '../../utils/dates';
 import EventRow from '../events/EventRow';
 import AppText from '../ui/AppText';
@@ -14,10 +14,10 @@ const VISIBLE_EVENT_COUNT = 3;
 
 export const BandEventsSection = ({ bandId, events }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const action = {
     title: t('bands.allEvents'),
-    onPress: () => navigation.push('BandEvents', { id: bandId }),
+    onPress: () => pushScreen('BandEvents', { id: bandId }),
   };
   return (
     <Section

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { usePushScreen } from '../../hooks/usePushScreen';
 import { RADII, SPACING, useTheme } from '../../theme';
 import { formatLineup, formatShortEventDate } from '../../utils/eventText';
 import FavouriteButton from '../favourites/FavouriteButton';
@@ -14,7 +14,7 @@ import EventBadge, { getEventBadgeName } from './EventBadge';
 /** By default a tap opens the event and `action` is its heart. */
 const EventRow = ({ event, action, onPress }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const { isLargeText } = useTheme();
   const date = formatShortEventDate(event);
   const lineup = formatLineup(event.bands) || event.venue;
@@ -31,7 +31,7 @@ const EventRow = ({ event, action, onPress }) => {
     <View style={styles.row}>
       <Touchable
         label={labelParts.filter(Boolean).join(', ')}
-        onPress={onPress ?? (() => navigation.push('EventDetail', { id: event.id }))}
+        onPress={onPress ?? (() => pushScreen('EventDetail', { id: event.id }))}
         style={[styles.summary, isLargeText && styles.stackedSummary]}
       >
         <Artwork

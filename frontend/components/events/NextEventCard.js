@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useNextFavouriteEvent } from '../../hooks/useEvents';
 import { useToday } from '../../hooks/useNow';
+import { usePushScreen } from '../../hooks/usePushScreen';
 import { joinDetails } from '../../utils/catalogueText';
 import { formatEventProximity, formatShortEventDate } from '../../utils/eventText';
 import Poster from '../ui/Poster';
@@ -10,7 +10,7 @@ import Touchable from '../ui/Touchable';
 
 const NextEventCard = () => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const today = useToday();
   const event = useNextFavouriteEvent();
   if (!event) {
@@ -25,7 +25,7 @@ const NextEventCard = () => {
   return (
     <Touchable
       label={`${overline}: ${event.name}, ${detail}`}
-      onPress={() => navigation.push('EventDetail', { id: event.id })}
+      onPress={() => pushScreen('EventDetail', { id: event.id })}
     >
       <Poster
         image={{ imageUrl: event.imageUrl, recordId: event.id }}

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { usePushScreen } from '../../hooks/usePushScreen';
 import { RADII, SPACING, useTheme } from '../../theme';
 import { getMainCategory, joinDetails } from '../../utils/catalogueText';
 import { formatAge } from '../../utils/dates';
@@ -14,7 +14,7 @@ export const NEWS_IMAGE_SIZE = 96;
 export const FEATURED_NEWS_HEIGHT = 300;
 
 const NewsRow = ({ newsItem, now, isFeatured = false }) => {
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const { isLargeText } = useTheme();
   const { id, title, excerpt, imageUrl } = newsItem;
   const overline = joinDetails(
@@ -23,7 +23,7 @@ const NewsRow = ({ newsItem, now, isFeatured = false }) => {
   );
   const touchableProps = {
     label: `${title}. ${overline}`,
-    onPress: () => navigation.push('NewsDetail', { id }),
+    onPress: () => pushScreen('NewsDetail', { id }),
   };
 
   if (isFeatured) {

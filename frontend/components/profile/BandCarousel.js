@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
+import { usePushScreen } from '../../hooks/usePushScreen';
 import { SCREEN_PADDING, SPACING, useTheme } from '../../theme';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
@@ -9,7 +9,7 @@ const IMAGE_SIZE = 76;
 const ITEM_WIDTH = 84;
 
 const BandCarousel = ({ bands }) => {
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const { fontScale } = useTheme();
   return (
     <ScrollView
@@ -22,7 +22,7 @@ const BandCarousel = ({ bands }) => {
         <Touchable
           key={band.id}
           label={band.name}
-          onPress={() => navigation.push('BandDetail', { id: band.id })}
+          onPress={() => pushScreen('BandDetail', { id: band.id })}
           style={[styles.band, { width: ITEM_WIDTH * Math.max(fontScale, 1) }]}
         >
           <Avatar imageUrl={band.imageUrl} recordId={band.id} size={IMAGE_SIZE} />

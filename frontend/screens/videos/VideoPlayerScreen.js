@@ -16,6 +16,7 @@ import VideosOfflineState from '../../components/videos/VideosOfflineState';
 import VideosSection from '../../components/videos/VideosSection';
 import { useExternalActions } from '../../hooks/useExternalActions';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { usePushScreen } from '../../hooks/usePushScreen';
 import { useRelatedVideos } from '../../hooks/useVideos';
 import { SPACING } from '../../theme';
 
@@ -91,8 +92,9 @@ const VideoContent = ({ videoId, video, onOpenBand }) => {
 };
 
 /** `video` is absent when the screen opens from a link. */
-const VideoPlayerScreen = ({ navigation, route }) => {
+const VideoPlayerScreen = ({ route }) => {
   const { t } = useTranslation();
+  const pushScreen = usePushScreen();
   const { shareText } = useExternalActions();
   const { videoId, video } = route.params;
   const shareVideo = () =>
@@ -106,7 +108,7 @@ const VideoPlayerScreen = ({ navigation, route }) => {
         key={videoId}
         videoId={videoId}
         video={video}
-        onOpenBand={() => navigation.push('BandDetail', { id: video.bandId })}
+        onOpenBand={() => pushScreen('BandDetail', { id: video.bandId })}
       />
     </Screen>
   );

@@ -252,3 +252,13 @@ describe('a list of five pages', () => {
     expect(await resumeLongList(20 * MINUTE_MS)).toEqual([{}, { cursor: '1' }, { cursor: '2' }]);
   });
 });
+
+test('a double tap on a row opens its event once', async () => {
+  await renderAgenda();
+  const row = screen.getByRole('button', { name: /^Noche en Lima/ });
+  fireEvent.press(row);
+  fireEvent.press(row);
+  await settleApp();
+
+  expect(screen.getAllByTestId('EventDetail', { includeHiddenElements: true })).toHaveLength(1);
+});
