@@ -1,6 +1,7 @@
 const Ajv = require('ajv');
 const addFormats = require('ajv-formats');
 const addTransformKeyword = require('ajv-keywords/dist/keywords/transform');
+const { capitalizeCityName } = require('./cityNames');
 const { parseUploadedImageId } = require('./imageUrls');
 const { normalizeSearchText } = require('./text');
 
@@ -39,6 +40,17 @@ const CODE_BY_KEYWORD = {
   uniqueItems: 'repeated',
 };
 
+const CAPITALIZE_CITY_KEYWORD = {
+  keyword: 'capitalizeCity',
+  type: 'string',
+  schema: false,
+  modifying: true,
+  validate: (name, { parentData, parentDataProperty }) => {
+    parentData[parentDataProperty] = capitalizeCityName(name);
+    return true;
+  },
+};
+
 const createAjv = (options) =>
   addTransformKeyword(
     new Ajv({
@@ -47,6 +59,7 @@ const createAjv = (options) =>
       verbose: true,
       validateSchema: false,
       formats: FORMATS,
+      keywords: [CAPITALIZE_CITY_KEYWORD],
       ...options,
     }),
   );
