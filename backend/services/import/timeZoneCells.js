@@ -1,18 +1,19 @@
+const { LANGUAGES } = require('@estruendo/common/languages');
 const { normalizeSearchText } = require('@estruendo/common/text');
+const { getTimeZoneName } = require('@estruendo/common/timeZoneNames');
 const { getCountryTimeZones } = require('@estruendo/common/timeZones');
 const { getCountry } = require('countries-and-timezones');
 const memoize = require('lodash/memoize');
 const { CellError } = require('./CellError');
 
-// Names other than the city that ends the IANA name.
+// Names other than the app's own and the city that ends the IANA name.
 const TIME_ZONE_ALIASES = {
   'Europe/Madrid': ['Península', 'peninsular', 'España peninsular', 'Baleares', 'CET', 'CEST'],
-  'Atlantic/Canary': ['Canarias', 'canaria', 'Islas Canarias', 'Canary Islands'],
+  'Atlantic/Canary': ['canaria', 'Islas Canarias'],
   'Europe/Lisbon': ['Lisboa'],
   'Europe/London': ['Londres'],
   'America/Mexico_City': ['Ciudad de México', 'CDMX', 'centro'],
   'America/Santiago': ['Santiago de Chile', 'continental'],
-  'Pacific/Easter': ['Isla de Pascua'],
   'America/Guayaquil': ['Quito', 'continental'],
   'America/New_York': ['Nueva York'],
 };
@@ -26,6 +27,12 @@ const normalizeZoneName = (name) =>
       .replace(/^hora (del? )?| time$/i, ''),
   );
 
+const listZoneNames = (timeZone) => [
+  timeZone,
+  ...LANGUAGES.map((language) => getTimeZoneName(timeZone, language)),
+  ...(TIME_ZONE_ALIASES[timeZone] ?? []),
+];
+
 const getMainTimeZones = memoize(getCountryTimeZones);
 
 const getTimeZonesByName = memoize((country) => {
@@ -33,11 +40,7 @@ const getTimeZonesByName = memoize((country) => {
   // A later entry wins, so a main zone replaces a deprecated name for the same city.
   return new Map(
     [...allTimeZones.filter((name) => name.includes('/')), ...getMainTimeZones(country)].flatMap(
-      (timeZone) =>
-        [timeZone, ...(TIME_ZONE_ALIASES[timeZone] ?? [])].map((name) => [
-          normalizeZoneName(name),
-          timeZone,
-        ]),
+      (timeZone) => listZoneNames(timeZone).map((name) => [normalizeZoneName(name), timeZone]),
     ),
   );
 });

@@ -61,7 +61,7 @@ test.each([
   [
     'missingTimeZone',
     { country: 'ES', options: ['Europe/Madrid', 'Atlantic/Canary'] },
-    'España tiene varias zonas horarias. Añade la columna, si falta, y escribe una de estas: «Europe/Madrid», «Atlantic/Canary».',
+    'España tiene varias zonas horarias. Añade la columna, si falta, y escribe una de estas: «Península y Baleares», «Canarias».',
   ],
   ['tooLong', { limit: 120 }, 'Usa 120 caracteres como máximo'],
   [

@@ -1,3 +1,4 @@
+import { getTimeZoneName } from '@estruendo/common/timeZoneNames';
 import { OPTION_LETTERS } from '@estruendo/common/trivia';
 import i18n from '../../locales';
 import { formatGenres, formatLocation, joinDetails } from '../catalogueText';
@@ -10,9 +11,7 @@ const STATUS_COLORS = { postponed: 'warning', cancelled: 'danger' };
 export const formatOptionName = (index) =>
   i18n.t('editor.labels.option', { letter: OPTION_LETTERS[index] });
 
-/** A zone without a translated name shows the city that ends its IANA name. */
-export const formatTimeZone = (timeZone) =>
-  i18n.t(`editor.timeZones.${timeZone}`, timeZone.split('/').pop().replace(/_/g, ' '));
+export const formatTimeZone = (timeZone) => getTimeZoneName(timeZone, i18n.language);
 
 const summarizeEvent = (event) => {
   const status = getEditorStatus(event);
