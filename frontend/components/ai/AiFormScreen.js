@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { useAccountId } from '../../hooks/useAccountId';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { getAiErrorMessage, isDailyLimitError } from '../../utils/aiErrors';
-import FormScrollContent from '../form/FormScrollContent';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import ConnectionNotice from '../ui/ConnectionNotice';
@@ -12,6 +11,7 @@ import ErrorNotice from '../ui/ErrorNotice';
 import Poster from '../ui/Poster';
 import PosterText from '../ui/PosterText';
 import Screen from '../ui/Screen';
+import ScrollContent from '../ui/ScrollContent';
 import StackHeader from '../ui/StackHeader';
 import AiConsentSheet from './AiConsentSheet';
 
@@ -50,7 +50,7 @@ const AiFormScreen = ({ form, textsKey, artwork, actions, children }) => {
   return (
     <Screen hasGradient>
       <StackHeader title={t(`${textsKey}.title`)}>{actions}</StackHeader>
-      <FormScrollContent
+      <ScrollContent
         gap="lg"
         footer={
           <>
@@ -78,7 +78,7 @@ const AiFormScreen = ({ form, textsKey, artwork, actions, children }) => {
           />
         </Poster>
         {children}
-      </FormScrollContent>
+      </ScrollContent>
       <AiConsentSheet consent={form.consent} />
     </Screen>
   );

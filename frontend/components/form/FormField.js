@@ -1,14 +1,14 @@
 import { use, useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { ScrollToFieldContext } from './FormScrollContent';
+import { AutoScrollContext } from '../ui/AutoScrollView';
 
 /**
  * Connects a `component` that takes `value`, `onChange` and `error` to the form field `name`. An
  * error scrolls it into view. `onValueChange(value, previousValue)` runs after each change.
  */
 const FormField = ({ control, name, component: Component, onValueChange, ...props }) => {
-  const scrollToField = use(ScrollToFieldContext);
+  const autoScroll = use(AutoScrollContext);
   const viewRef = useRef(null);
   const {
     field: { ref, value, onChange },
@@ -16,7 +16,7 @@ const FormField = ({ control, name, component: Component, onValueChange, ...prop
   } = useController({ control, name });
 
   // react-hook-form calls `focus` on the first field with an error.
-  useImperativeHandle(ref, () => ({ focus: () => scrollToField(viewRef) }));
+  useImperativeHandle(ref, () => ({ focus: () => autoScroll.scrollToField(viewRef) }));
 
   const changeValue = (nextValue) => {
     onChange(nextValue);

@@ -4,9 +4,9 @@ import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import Button from '../ui/Button';
 import Screen from '../ui/Screen';
+import ScrollContent from '../ui/ScrollContent';
 import StackHeader from '../ui/StackHeader';
 import DiscardChangesGuard from './DiscardChangesGuard';
-import FormScrollContent from './FormScrollContent';
 
 /** The screen of a useSchemaForm `form`. It guards unsaved changes, and closes after a save. */
 const FormScreen = ({ form, title, submitTitle, children }) => {
@@ -24,7 +24,7 @@ const FormScreen = ({ form, title, submitTitle, children }) => {
   return (
     <Screen>
       <StackHeader title={title} isClose />
-      <FormScrollContent
+      <ScrollContent
         gap="lg"
         footer={
           <Button
@@ -35,7 +35,7 @@ const FormScreen = ({ form, title, submitTitle, children }) => {
         }
       >
         {children}
-      </FormScrollContent>
+      </ScrollContent>
       <DiscardChangesGuard hasChanges={isDirty && !isSubmitSuccessful} />
     </Screen>
   );

@@ -1,8 +1,8 @@
 import { use, useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { AutoScrollContext } from '../ui/AutoScrollView';
 import TextField from '../ui/TextField';
-import { ScrollToFieldContext } from './FormScrollContent';
 
 const COUNTER_THRESHOLD_RATIO = 0.7;
 
@@ -17,7 +17,7 @@ const formatCharacterCount = (text, limit) => {
  * counter replaces `hint`; unlike `maxLength`, it never truncates pasted text.
  */
 const FormTextField = ({ control, name, characterLimit, hint, ...props }) => {
-  const scrollToField = use(ScrollToFieldContext);
+  const autoScroll = use(AutoScrollContext);
   const viewRef = useRef(null);
   const inputRef = useRef(null);
   const {
@@ -28,7 +28,7 @@ const FormTextField = ({ control, name, characterLimit, hint, ...props }) => {
   // Focus alone does not scroll to an input that already has it.
   const focusField = () => {
     inputRef.current?.focus();
-    scrollToField(viewRef);
+    autoScroll.scrollToField(viewRef);
   };
   useImperativeHandle(ref, () => ({ focus: focusField }));
 

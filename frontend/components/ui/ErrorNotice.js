@@ -1,11 +1,25 @@
+import { use, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { AutoScrollContext } from './AutoScrollView';
 import Notice from './Notice';
 
-/** An announced, inline error; nothing without a `message`. A Sheet would hide a toast. */
+/** An inline error, announced and scrolled into view; nothing without a `message`. */
 const ErrorNotice = ({ message, action }) => {
+  const autoScroll = use(AutoScrollContext);
+  const viewRef = useRef(null);
   useAnnouncement(message);
+
+  useEffect(() => {
+    if (message) {
+      autoScroll?.scrollToNotice(viewRef);
+    }
+  }, [autoScroll, message]);
+
   return message ? (
-    <Notice icon="alert-circle" color="danger" message={message} action={action} />
+    <View ref={viewRef}>
+      <Notice icon="alert-circle" color="danger" message={message} action={action} />
+    </View>
   ) : null;
 };
 

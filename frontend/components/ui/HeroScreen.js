@@ -57,6 +57,7 @@ const HeroScreen = ({ image, heroContent, actions, isClose, children, ...scrollP
       </View>
       <ScrollContent
         hero={hero}
+        headerHeight={top + HEADER_BAR_HEIGHT}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > FADE_HEIGHT)}
         {...scrollProps}

@@ -1,7 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useImperativeHandle, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING, SPACING, createUseStyles, useTheme } from '../../theme';
+import AutoScrollView from './AutoScrollView';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /**
@@ -21,9 +22,8 @@ const ScrollContent = ({ ref, hero, footer, gap = 'xl', onRefresh, children, ...
   ) : null;
   return (
     <>
-      <ScrollView
+      <AutoScrollView
         ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={styles.container}
         {...props}
@@ -31,7 +31,7 @@ const ScrollContent = ({ ref, hero, footer, gap = 'xl', onRefresh, children, ...
         {hero}
         <View style={[styles.body, { gap: SPACING[gap] }]}>{children}</View>
         {isLargeText && footerView}
-      </ScrollView>
+      </AutoScrollView>
       {!isLargeText && footerView}
     </>
   );

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Animated, Keyboard, KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import {
@@ -11,6 +11,7 @@ import {
   createUseStyles,
   useTheme,
 } from '../../theme';
+import AutoScrollView, { AutoScrollContext } from './AutoScrollView';
 import Section from './Section';
 import Touchable from './Touchable';
 
@@ -56,11 +57,14 @@ const Sheet = ({ title, action, isTall = false, footer, onClose, children }) => 
             ]}
           >
             <View style={styles.handle} />
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AutoScrollView contentContainerStyle={styles.content}>
               <Section title={title} action={action} />
               {children}
-            </ScrollView>
-            {footer && <View style={styles.content}>{footer}</View>}
+            </AutoScrollView>
+            {/* Otherwise an error in the footer would scroll the screen behind the sheet. */}
+            <AutoScrollContext value={null}>
+              {footer && <View style={styles.content}>{footer}</View>}
+            </AutoScrollContext>
           </Animated.View>
         </KeyboardAvoidingView>
       </Animated.View>
