@@ -2,6 +2,7 @@ import { SECOND_MS } from '@estruendo/common/durations';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { buildQueryKey } from '../services/queryClient';
+import { useCountdown } from './useCountdown';
 import { useServices } from './useServices';
 
 const startSession = async ({ session, queryClient }, accountId) => {
@@ -9,7 +10,7 @@ const startSession = async ({ session, queryClient }, accountId) => {
   queryClient.setQueryData(buildQueryKey('getProfile', {}, { accountId }), profile);
 };
 
-/** A mutation of an e-mail address. From `resendAtMs`, the server accepts another request. */
+/** A mutation of an e-mail address. The server accepts another at `resendAtMs`, in `delaySeconds`. */
 export const useCodeRequest = (initialResendAtMs = 0) => {
   const { api, adapters } = useServices();
   const [resendAtMs, setResendAtMs] = useState(initialResendAtMs);
@@ -20,7 +21,10 @@ export const useCodeRequest = (initialResendAtMs = 0) => {
     onSuccess: (timeMs) => setResendAtMs(timeMs),
     onError: (error) => setResendAtMs(addToNow(error.details.retryAfterSeconds ?? 0)),
   });
-  return { ...mutation, resendAtMs };
+  const delaySeconds = useCountdown(resendAtMs);
+  const wasRateLimited = Boolean(mutation.error?.details.retryAfterSeconds);
+  const error = wasRateLimited && delaySeconds === 0 ? null : mutation.error;
+  return { ...mutation, error, wasRateLimited, resendAtMs, delaySeconds };
 };
 
 /** A mutation of the code that was sent to `email`. */

@@ -18,7 +18,5 @@ export const formatDelay = (secondCount) =>
   secondCount > 60 ? `${Math.ceil(secondCount / 60)} min` : `${secondCount} s`;
 
 /** `error` comes from the API, Firebase Authentication or Google. */
-export const getSignInErrorMessage = ({ code, details }) =>
-  details?.retryAfterSeconds
-    ? i18n.t('signIn.errors.retryAfter', { delay: formatDelay(details.retryAfterSeconds) })
-    : i18n.t([`signIn.errors.${code}`, `errors.${code}`, 'signIn.errors.failed']);
+export const getSignInErrorMessage = ({ code }) =>
+  i18n.t([`signIn.errors.${code}`, `errors.${code}`, 'signIn.errors.failed']);

@@ -1,9 +1,10 @@
 import { requestSignInCodeSchema } from '@estruendo/common/schemas/signIn';
 import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useCodeRequest } from '../../hooks/useSignIn';
-import { getSignInErrorMessage } from '../../utils/signIn';
+import { formatDelay, getSignInErrorMessage } from '../../utils/signIn';
 import FormTextField from '../form/FormTextField';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
@@ -21,6 +22,9 @@ const EmailForm = ({ ref }) => {
     onSubmit: ({ email }) =>
       codeRequest.mutate(email, { onSuccess: (resendAtMs) => openCodeScreen(email, resendAtMs) }),
   });
+  const typedEmail = useWatch({ control: form.control, name: 'email' }).trim().toLowerCase();
+  const { wasRateLimited, delaySeconds } = codeRequest;
+  const isBlocked = wasRateLimited && delaySeconds > 0 && typedEmail === codeRequest.variables;
 
   return (
     <Column ref={ref} collapsable={false} gap="md">
@@ -34,15 +38,20 @@ const EmailForm = ({ ref }) => {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={codeRequest.isPending ? undefined : form.submit}
+        onSubmitEditing={codeRequest.isPending || isBlocked ? undefined : form.submit}
       />
       <ErrorNotice message={codeRequest.error && getSignInErrorMessage(codeRequest.error)} />
       <Button
-        title={t('signIn.sendCode')}
+        title={
+          isBlocked
+            ? t('signIn.code.resendIn', { delay: formatDelay(delaySeconds) })
+            : t('signIn.sendCode')
+        }
+        isDisabled={isBlocked}
         isLoading={codeRequest.isPending}
         onPress={form.submit}
       />
-      {codeRequest.error?.code === 'rateLimited' && (
+      {wasRateLimited && (
         <Button
           variant="subtle"
           title={t('signIn.enterExistingCode')}

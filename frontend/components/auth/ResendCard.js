@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCountdown } from '../../hooks/useCountdown';
 import { useCodeRequest } from '../../hooks/useSignIn';
 import { useToast } from '../../hooks/useToast';
 import { useTheme } from '../../theme';
@@ -19,7 +18,7 @@ const ResendCard = ({ email, initialResendAtMs, onResent }) => {
   const { isLargeText } = useTheme();
   const { showSuccess } = useToast();
   const codeRequest = useCodeRequest(initialResendAtMs);
-  const delaySeconds = useCountdown(codeRequest.resendAtMs);
+  const { delaySeconds } = codeRequest;
 
   const handleResent = () => {
     showSuccess(t('signIn.code.resent'));

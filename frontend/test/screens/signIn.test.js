@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '@estruendo/common/durations';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { refuseWith } from '../support/fakeBackend';
-import { advanceTime, pressControl, renderApp, typeText } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp, settleApp, typeText } from '../support/renderApp';
 import { TEST_ACCOUNT_ID, buildPage, buildTestEvent } from '../support/testRecords';
 
 const CODE_LABEL = 'Código de 6 dígitos';
@@ -86,15 +87,42 @@ test('offline, sign-in says that it needs a connection and the Agenda still work
   expect(screen.getByText('Gira Hierro y Ceniza')).toBeVisible();
 });
 
-test('a rate limit shows the delay and still leads to the code screen', async () => {
-  await openCodeScreen({
-    requestSignInCode: refuseWith(429, 'rateLimited', { retryAfterSeconds: 1500 }),
+describe('a rate limit', () => {
+  const RATE_LIMIT_MESSAGE = /^Has pedido un código hace poco/;
+
+  beforeEach(() =>
+    openCodeScreen({
+      requestSignInCode: refuseWith(429, 'rateLimited', { retryAfterSeconds: 1500 }),
+    }),
+  );
+
+  test('counts down on the button', async () => {
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByText(RATE_LIMIT_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Reenviar en 24 min' })).toBeDisabled();
   });
-  expect(screen.getByText(/Podrás pedir otro en 25 min/)).toBeOnTheScreen();
 
-  await pressControl('Ya tengo un código');
+  test('ends with its delay', async () => {
+    jest.setSystemTime(Date.now() + 25 * MINUTE_MS);
+    await settleApp();
 
-  expect(screen.getByRole('button', { name: 'Reenviar en 25 min' })).toBeDisabled();
+    expect(screen.queryByText(RATE_LIMIT_MESSAGE)).toBeNull();
+    expect(screen.getByRole('button', { name: 'Enviarme un código' })).toBeEnabled();
+  });
+
+  test('does not block another address', async () => {
+    await typeText('Correo electrónico', 'otra@example.com');
+
+    expect(screen.getByRole('button', { name: 'Enviarme un código' })).toBeEnabled();
+  });
+
+  test('still leads to the code screen', async () => {
+    await pressControl('Ya tengo un código');
+
+    expect(screen.getByLabelText(CODE_LABEL)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Reenviar en 25 min' })).toBeDisabled();
+  });
 });
 
 test.each([
