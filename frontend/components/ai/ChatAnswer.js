@@ -1,5 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePushScreen } from '../../hooks/usePushScreen';
 import { RADII, SPACING, createUseStyles } from '../../theme';
 import { formatGenres, joinDetails } from '../../utils/catalogueText';
@@ -9,7 +11,6 @@ import AppText from '../ui/AppText';
 import Artwork from '../ui/Artwork';
 import Avatar from '../ui/Avatar';
 import ListRow from '../ui/ListRow';
-import Row from '../ui/Row';
 import { AnswerBubble } from './ChatBubble';
 import ReportButton from './ReportButton';
 
@@ -20,6 +21,7 @@ const ChatAnswer = ({ question, answer }) => {
   const { t } = useTranslation();
   const pushScreen = usePushScreen();
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
 
   const formatEventDetail = (event) => {
     const badgeName = getEventBadgeName(event);
@@ -28,7 +30,7 @@ const ChatAnswer = ({ question, answer }) => {
   };
 
   return (
-    <Row isStackable style={styles.row}>
+    <View style={[styles.answer, !isNarrowScreen && styles.row]}>
       <AnswerBubble style={styles.bubble}>
         <AppText selectable>{answer.text}</AppText>
         {answer.bands.map((band) => (
@@ -53,12 +55,13 @@ const ChatAnswer = ({ question, answer }) => {
         ))}
       </AnswerBubble>
       <ReportButton responseId={answer.id} label={t('assistant.report', { question })} />
-    </Row>
+    </View>
   );
 };
 
 const useStyles = createUseStyles((colors) => ({
-  row: { alignItems: 'flex-end', gap: 0 },
+  answer: { alignItems: 'flex-end' },
+  row: { flexDirection: 'row' },
   bubble: { width: '100%', flexShrink: 1 },
   card: {
     paddingHorizontal: SPACING.sm,

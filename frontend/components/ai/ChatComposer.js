@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useDictation } from '../../hooks/useDictation';
-import { RADII, SCREEN_PADDING, SPACING, createUseStyles, useTheme } from '../../theme';
+import {
+  MIN_HEIGHTS,
+  RADII,
+  SCREEN_PADDING,
+  SPACING,
+  createUseStyles,
+  useTheme,
+} from '../../theme';
 import AppTextInput from '../ui/AppTextInput';
 import Column from '../ui/Column';
 import IconButton from '../ui/IconButton';
@@ -90,9 +97,14 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.surfaceRaised,
   },
   listeningField: { borderColor: colors.accent },
-  input: { maxHeight: MAX_INPUT_HEIGHT },
-  microphone: { marginBottom: 2 },
-  buttons: { paddingBottom: 3 },
+  // Unlike padding, a margin also keeps scrolled text off the field's edge.
+  input: {
+    minHeight: MIN_HEIGHTS.touchTarget,
+    maxHeight: MAX_INPUT_HEIGHT,
+    marginVertical: SPACING.xs,
+  },
+  microphone: { marginBottom: SPACING.xs },
+  buttons: { paddingBottom: SPACING.xs + 1 },
 }));
 
 export default ChatComposer;

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useBattleDraw } from '../../hooks/useBattle';
 import Column from '../ui/Column';
 import QueryState, { hasContent } from '../ui/QueryState';
-import Row from '../ui/Row';
 import ScrollContent from '../ui/ScrollContent';
 import Skeleton, { SkeletonBlock } from '../ui/Skeleton';
 import StateView from '../ui/StateView';
+import { BattlePairSkeleton } from './BattlePair';
 import BattleRound from './BattleRound';
 
 const BattleSkeleton = () => (
@@ -16,13 +16,7 @@ const BattleSkeleton = () => (
       <SkeletonBlock width={96} height={13} />
       <SkeletonBlock width={208} height={36} />
     </Column>
-    <Row>
-      {['bandA', 'bandB'].map((side) => (
-        <Column key={side} isFlexible>
-          <SkeletonBlock height={354} />
-        </Column>
-      ))}
-    </Row>
+    <BattlePairSkeleton />
   </Skeleton>
 );
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { RADII, SPACING, createUseStyles, useTheme } from '../../theme';
 import { formatCountry } from '../../utils/catalogueText';
 import AppText from '../ui/AppText';
@@ -7,19 +8,40 @@ import Column from '../ui/Column';
 import Icon from '../ui/Icon';
 import Poster from '../ui/Poster';
 import Row from '../ui/Row';
+import { SkeletonBlock } from '../ui/Skeleton';
 import TileTitle, { TILE_PADDING } from '../ui/TileTitle';
 import Touchable from '../ui/Touchable';
 
-const POSTER_HEIGHT_RATIO = 0.42;
-const VERSUS_TOP_RATIO = 0.13;
+const STACKED_POSTER_HEIGHT = 180;
+const VERSUS_TOP_RATIO = 0.3;
 const VERSUS_SIZE = 52;
+
+// Side by side, the posters leave room for the totals below them.
+const usePosterHeight = () => {
+  const { isLargeText } = useTheme();
+  const { height } = useWindowDimensions();
+  const heightRatio = useIsShortScreen() ? 0.37 : 0.42;
+  return isLargeText ? STACKED_POSTER_HEIGHT : Math.round(height * heightRatio);
+};
+
+export const BattlePairSkeleton = () => {
+  const posterHeight = usePosterHeight();
+  return (
+    <Row isStackable>
+      {['bandA', 'bandB'].map((side) => (
+        <Column key={side} isFlexible>
+          <SkeletonBlock height={posterHeight} />
+        </Column>
+      ))}
+    </Row>
+  );
+};
 
 /** A band's poster. Its text starts below the VS badge, however long the name is. */
 const Contender = ({ band, isSelected, versusTop, onSelect }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText } = useTheme();
-  const { height } = useWindowDimensions();
+  const posterHeight = usePosterHeight();
   return (
     <Column isFlexible>
       <Touchable
@@ -30,7 +52,7 @@ const Contender = ({ band, isSelected, versusTop, onSelect }) => {
       >
         <Poster
           image={{ imageUrl: band.imageUrl, recordId: band.id }}
-          minHeight={isLargeText ? undefined : Math.round(height * POSTER_HEIGHT_RATIO)}
+          minHeight={posterHeight}
           fadeHeight={VERSUS_SIZE}
           style={[styles.contender, { paddingTop: versusTop }]}
           contentStyle={styles.content}
@@ -57,8 +79,8 @@ const Contender = ({ band, isSelected, versusTop, onSelect }) => {
 const BattlePair = ({ battle: { bandA, bandB }, winnerId, onSelect }) => {
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const { height } = useWindowDimensions();
-  const versusTop = isLargeText ? SPACING.xl : Math.round(height * VERSUS_TOP_RATIO);
+  const posterHeight = usePosterHeight();
+  const versusTop = isLargeText ? SPACING.xl : Math.round(posterHeight * VERSUS_TOP_RATIO);
   return (
     <Row isStackable style={styles.pair}>
       <Contender

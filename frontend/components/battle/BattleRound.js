@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useBattleVote } from '../../hooks/useBattle';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { formatGenre } from '../../utils/catalogueText';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { useScrollToResult } from '../games/useScrollToResult';
@@ -35,6 +36,7 @@ const BattleRound = ({ battle, onNext }) => {
   const { t } = useTranslation();
   const { result, selectBand, submitGuestVote } = useBattleVote(battle);
   const { scrollRef, scrollToResult } = useScrollToResult();
+  const gap = useIsShortScreen() ? 'sm' : 'lg';
   const footer = (
     <Button
       variant={result ? 'primary' : 'outline'}
@@ -43,7 +45,7 @@ const BattleRound = ({ battle, onNext }) => {
     />
   );
   return (
-    <ScrollContent ref={scrollRef} gap="lg" footer={footer}>
+    <ScrollContent ref={scrollRef} gap={gap} footer={footer}>
       <Column gap="xs">
         <AppText variant="overline" color="accent" align="center">
           {formatGenre(battle.genre)}
@@ -56,7 +58,7 @@ const BattleRound = ({ battle, onNext }) => {
         <BattlePair battle={battle} winnerId={result?.winnerId} onSelect={selectBand} />
       </DoubleTapGuard>
       {result ? (
-        <Column gap="lg" onLayout={scrollToResult}>
+        <Column gap={gap} onLayout={scrollToResult}>
           <VoteTotals battle={battle} totals={result.totals} winnerId={result.winnerId} />
           <VoteNotice result={result} onSignIn={submitGuestVote} />
         </Column>

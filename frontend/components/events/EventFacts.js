@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { useExternalActions } from '../../hooks/useExternalActions';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useToday } from '../../hooks/useNow';
 import { MIN_HEIGHTS, RADII, createUseStyles, useTheme } from '../../theme';
 import { formatLocation } from '../../utils/catalogueText';
@@ -11,8 +12,6 @@ import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import RowText from '../ui/RowText';
-
-const MIN_WIDTH_WITH_BUTTON_TITLE = 360;
 
 const Fact = ({ icon, title, detail, color, children }) => {
   const styles = useStyles();
@@ -33,14 +32,14 @@ const Fact = ({ icon, title, detail, color, children }) => {
 const CalendarButton = ({ event }) => {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const { addToCalendar } = useExternalActions();
   const props = {
     icon: 'add',
     label: t('events.addToCalendar'),
     onPress: () => addToCalendar(event),
   };
-  if (!isLargeText && width / fontScale < MIN_WIDTH_WITH_BUTTON_TITLE) {
+  if (!isLargeText && isNarrowScreen) {
     return <IconButton {...props} />;
   }
   return (

@@ -1,5 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
 
@@ -13,7 +14,7 @@ const FieldRow = ({ children }) => (
 );
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
+  row: { alignItems: 'flex-start', rowGap: SPACING.lg },
 });
 
 export default FieldRow;

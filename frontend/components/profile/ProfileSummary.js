@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatCountry, formatGenre, formatGenres, joinDetails } from '../../utils/catalogueText';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
@@ -13,21 +14,19 @@ import ProfileAvatar from './ProfileAvatar';
 export const PROFILE_AVATAR_SIZE = 84;
 
 // What fits between the avatar and the button. The rest moves below them.
-const MIN_INLINE_WIDTH = 360;
 const MAX_INLINE_WORD_LENGTH = 11;
 const MAX_INLINE_TEXT_LENGTH = 60;
 
 const ProfileSummary = ({ profile }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const { avatarUrl, displayName, bio, genres, city, country } = profile;
   const name = displayName || t('profile.unnamed');
   const location = city ?? (country && formatCountry(country));
   const fullDetails = joinDetails(location, formatGenres(genres));
   const isNameInline =
-    width / fontScale >= MIN_INLINE_WIDTH &&
-    name.split(' ').every((word) => word.length <= MAX_INLINE_WORD_LENGTH);
+    !isNarrowScreen && name.split(' ').every((word) => word.length <= MAX_INLINE_WORD_LENGTH);
   const isCompact = fullDetails.length + bio.length <= MAX_INLINE_TEXT_LENGTH;
   const details = isCompact ? fullDetails : location;
 

@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
+    rowGap: SPACING.xs,
     paddingTop: SPACING.sm,
   },
 });

@@ -1,19 +1,18 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { SPACING, useTheme } from '../../theme';
 import AppText from './AppText';
 import Avatar from './Avatar';
 import Button from './Button';
 
-// On a shorter screen, smaller artwork keeps the action in view.
-const MIN_HEIGHT_WITH_LARGE_ARTWORK = 700;
-
 /** An empty, error or guest state: `artwork`, a sentence, and `action` (a Button's props). */
 const StateView = ({ artwork, title, message, action }) => {
   const { isLargeText } = useTheme();
-  const { height } = useWindowDimensions();
+  // On a short screen, smaller artwork keeps the action in view.
+  const artworkSize = useIsShortScreen() ? 88 : 140;
   return (
     <View style={[styles.state, !isLargeText && styles.inset]}>
-      <Avatar artwork={artwork} size={height >= MIN_HEIGHT_WITH_LARGE_ARTWORK ? 140 : 88} />
+      <Avatar artwork={artwork} size={artworkSize} />
       <AppText variant="headline" role="heading" align="center" style={styles.title}>
         {title}
       </AppText>
