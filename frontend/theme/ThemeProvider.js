@@ -4,7 +4,7 @@ import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-na
 import { usePreference } from '../hooks/usePreference';
 import { useAdapters } from '../hooks/useServices';
 import { COLORS } from './colors';
-import { EXTRA_LARGE_TEXT_FONT_SCALE, LARGE_TEXT_FONT_SCALE } from './metrics';
+import { EXTRA_LARGE_TEXT_FONT_SCALE, LARGE_TEXT_FONT_SCALE, MAX_ICON_SCALE } from './metrics';
 import { ThemeContext } from './useTheme';
 
 const useIsMotionReduced = () => {
@@ -37,6 +37,7 @@ const ThemeProvider = ({ children }) => {
       scheme,
       colors: COLORS[scheme],
       fontScale,
+      iconScale: Math.min(Math.max(fontScale, 1), MAX_ICON_SCALE),
       isLargeText: fontScale >= LARGE_TEXT_FONT_SCALE,
       isExtraLargeText: fontScale >= EXTRA_LARGE_TEXT_FONT_SCALE,
       isMotionReduced,

@@ -9,5 +9,8 @@ export const MIN_HEIGHTS = { button: 52, field: 48, chip: 36, touchTarget: 44 };
 // From this font scale, rows stack, grids have one column and chips wrap.
 export const LARGE_TEXT_FONT_SCALE = 1.5;
 
+// Icons among text grow with it up to this scale.
+export const MAX_ICON_SCALE = 1.5;
+
 // From this font scale, one word can fill the screen's width, so nothing else takes any of it.
 export const EXTRA_LARGE_TEXT_FONT_SCALE = 2.5;

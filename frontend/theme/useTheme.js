@@ -4,7 +4,7 @@ import { COLORS } from './colors';
 
 export const ThemeContext = createContext(null);
 
-/** Returns `{ scheme, colors, fontScale, isLargeText, isExtraLargeText, isMotionReduced }`. */
+/** Returns `{ scheme, colors, fontScale, iconScale, isLargeText, isExtraLargeText, isMotionReduced }`. */
 export const useTheme = () => use(ThemeContext);
 
 /** Returns a hook that gives the style sheet of `buildStyles(colors)` for the current theme. */

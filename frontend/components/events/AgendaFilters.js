@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useAccountId } from '../../hooks/useAccountId';
 import { useAgendaFilters } from '../../hooks/useAgendaFilters';
 import { useEventCountries } from '../../hooks/useEvents';
-import { useTheme } from '../../theme';
 import { getGenreOptions, joinDetails } from '../../utils/catalogueText';
 import { DATE_PERIODS } from '../../utils/datePeriods';
 import LocationFilterChips from '../search/LocationFilterChips';
@@ -12,12 +12,16 @@ import Chip from '../ui/Chip';
 import ChipRow from '../ui/ChipRow';
 import FilterChip from '../ui/FilterChip';
 
+// With one chip to a line, the filters would fill the screen.
+const MIN_WIDTH_FOR_TWO_CHIPS = 180;
+
 const AgendaFilters = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const accountId = useAccountId();
   const countries = useEventCountries();
-  const { isExtraLargeText } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isCollapsible = width / fontScale < MIN_WIDTH_FOR_TWO_CHIPS;
   const { filters, filterCount, changeFilters } = useAgendaFilters();
   const [rememberedFilters] = useState(filters);
   const [isCollapsed, setIsCollapsed] = useState(true);
@@ -66,7 +70,7 @@ const AgendaFilters = () => {
 
   return (
     <ChipRow isScrollable>
-      {isExtraLargeText && (
+      {isCollapsible && (
         <Chip
           title={joinDetails(t('filters.title'), filterCount)}
           icon={isCollapsed ? 'chevron-down' : 'chevron-up'}
@@ -76,7 +80,7 @@ const AgendaFilters = () => {
         />
       )}
       {/* A remembered filter comes first: off the screen, it would shorten the list unnoticed. */}
-      {!(isExtraLargeText && isCollapsed) && [
+      {!(isCollapsible && isCollapsed) && [
         ...chips.filter(isRemembered),
         ...chips.filter((chip) => !isRemembered(chip)),
       ]}

@@ -2,14 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useFavourite } from '../../hooks/useFavourites';
+import { useTheme } from '../../theme';
 import { formatShortEventDate } from '../../utils/eventText';
 import IconButton from '../ui/IconButton';
 
+const ICON_SIZE = 24;
+const ICON_MARGIN = 10;
 const ACTIVE_COLORS = { plain: 'accent', raised: 'accent', overlay: 'onArtworkAccent' };
 
-/** The heart of a band or an event. `targetType` is `band` or `event`. */
-const FavouriteButton = ({ targetType, target, variant = 'plain' }) => {
+/** The heart of a `targetType`, `band` or `event`. It grows with the text, unless `isInHeader`. */
+const FavouriteButton = ({ targetType, target, variant = 'plain', isInHeader = false }) => {
   const { t } = useTranslation();
+  const { iconScale } = useTheme();
+  const iconSize = isInHeader ? ICON_SIZE : ICON_SIZE * iconScale;
   const { isFavourite, toggleFavourite } = useFavourite(targetType, target);
   const progress = useAnimatedNumber(isFavourite ? 1 : 0, { durationMs: 320 });
   const scale = progress.interpolate({ inputRange: [0, 0.6, 1], outputRange: [1, 1.2, 1] });
@@ -25,11 +30,12 @@ const FavouriteButton = ({ targetType, target, variant = 'plain' }) => {
       <IconButton
         variant={variant}
         icon={isFavourite ? 'heart' : 'heart-outline'}
-        iconSize={24}
+        iconSize={iconSize}
         color={isFavourite ? ACTIVE_COLORS[variant] : undefined}
         label={t(isFavourite ? 'favourites.remove' : 'favourites.add', { name })}
         aria-selected={isFavourite}
         onPress={toggleFavourite}
+        style={{ width: iconSize + 2 * ICON_MARGIN, height: iconSize + 2 * ICON_MARGIN }}
       />
     </Animated.View>
   );

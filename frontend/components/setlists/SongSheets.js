@@ -48,7 +48,7 @@ export const EditSongSheet = ({ draft, index, onClose }) => {
     } else {
       onClose();
       draft.removeSong(song);
-      // At large text the undo notice is at the end of the list, out of sight.
+      // At large text the undo button has no room for the song's title.
       if (isLargeText) {
         showInfo(t('setlists.songRemoved', { title: song.title }));
       }

@@ -6,6 +6,7 @@ import { useAccountExport } from '../../hooks/useAccountActions';
 import { useAccountId } from '../../hooks/useAccountId';
 import { useProfile } from '../../hooks/useProfile';
 import { useTheme } from '../../theme';
+import { wrapEmail } from '../../utils/lineBreaks';
 import AppText from '../ui/AppText';
 import ListRow from '../ui/ListRow';
 import DeleteAccountSheet from './DeleteAccountSheet';
@@ -53,7 +54,7 @@ const AccountSettings = () => {
 
   const footer = profile && (
     <AppText variant="caption" color="textSecondary">
-      {t('settings.signedInAs', { email: profile.email })}
+      {t('settings.signedInAs', { email: wrapEmail(profile.email) })}
     </AppText>
   );
   return (

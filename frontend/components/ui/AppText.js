@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import { Text } from 'react-native';
 import { TEXT_STYLES, useTheme } from '../../theme';
 import { MAX_FONT_SCALES } from '../../theme/typography';
+import { wrapDetails } from '../../utils/lineBreaks';
 
 /** False inside a picture that is shared, whose text must not follow this phone's text size. */
 export const FontScalingContext = createContext(true);
@@ -16,9 +17,10 @@ const AppText = ({
   align,
   maxLineCount,
   style,
+  children,
   ...props
 }) => {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, isExtraLargeText } = useTheme();
   const allowsFontScaling = use(FontScalingContext);
   return (
     <Text
@@ -31,7 +33,11 @@ const AppText = ({
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string'
+        ? wrapDetails(children, isExtraLargeText && allowsFontScaling)
+        : children}
+    </Text>
   );
 };
 

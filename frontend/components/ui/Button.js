@@ -22,6 +22,7 @@ const Button = ({
   label = title,
   icon,
   variant = 'primary',
+  align = 'center',
   isCompact = false,
   isLoading = false,
   isDisabled = false,
@@ -67,7 +68,7 @@ const Button = ({
       <AppText
         variant={isCompact ? 'label' : 'button'}
         color={color}
-        align="center"
+        align={align}
         style={styles.title}
       >
         {title}

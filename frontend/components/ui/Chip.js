@@ -15,14 +15,14 @@ const Chip = ({
   ...props
 }) => {
   const styles = useStyles();
-  const { fontScale } = useTheme();
+  const { iconScale } = useTheme();
   const color = isSelected ? 'onAccent' : 'textPrimary';
   const content = (
     <View style={[styles.chip, isSelected && styles.selected]}>
       <AppText variant="label" color={color}>
         {title}
       </AppText>
-      {icon && <Icon name={icon} size={16 * Math.min(fontScale, 1.5)} color={color} />}
+      {icon && <Icon name={icon} size={16 * iconScale} color={color} />}
     </View>
   );
   if (!onPress) {

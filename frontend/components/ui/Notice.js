@@ -30,7 +30,13 @@ const Notice = ({ icon, color = 'warning', title, message, action }) => {
         </View>
       </Column>
       {action && (
-        <Button variant="text" isCompact style={isLargeText && styles.stackedAction} {...action} />
+        <Button
+          variant="text"
+          align="left"
+          isCompact
+          style={isLargeText && styles.stackedAction}
+          {...action}
+        />
       )}
     </Row>
   );

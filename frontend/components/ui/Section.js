@@ -11,7 +11,7 @@ const Section = ({ title, action, accessory, children }) => (
       <AppText variant="section" role="heading">
         {title}
       </AppText>
-      {action ? <Button variant="text" isCompact {...action} /> : accessory}
+      {action ? <Button variant="text" align="left" isCompact {...action} /> : accessory}
     </View>
     {children}
   </Column>

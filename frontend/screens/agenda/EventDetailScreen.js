@@ -51,7 +51,7 @@ const EventDetailScreen = ({ route }) => {
             label={t('events.share')}
             onPress={() => shareCard(buildEventShare(event))}
           />
-          <FavouriteButton variant="overlay" targetType="event" target={event} />
+          <FavouriteButton isInHeader variant="overlay" targetType="event" target={event} />
         </>
       }
       footer={

@@ -14,6 +14,7 @@ import Screen from '../../components/ui/Screen';
 import ScrollContent from '../../components/ui/ScrollContent';
 import StackHeader from '../../components/ui/StackHeader';
 import { useCodeSignIn } from '../../hooks/useSignIn';
+import { wrapEmail } from '../../utils/lineBreaks';
 import { getSignInErrorMessage, isCodeRefusal } from '../../utils/signIn';
 
 const SignInCodeScreen = ({ route }) => {
@@ -51,7 +52,7 @@ const SignInCodeScreen = ({ route }) => {
           <AppText color="textSecondary">
             {t('signIn.code.message', { minuteCount: SIGN_IN_CODE_LIFETIME_MINUTES })}
           </AppText>
-          <AppText variant="title">{email}</AppText>
+          <AppText variant="title">{wrapEmail(email)}</AppText>
         </Column>
         <Column gap="lg">
           <CodeField

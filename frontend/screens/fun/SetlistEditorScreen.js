@@ -25,14 +25,16 @@ const SetlistEditorScreen = ({ route: { params } }) => {
   );
 
   const isBarPinned = hasChanges && !isLargeText;
+  const canUndo = Boolean(draft.removedSong) && hasChanges;
+  const undoAction = { title: t('setlists.undo'), onPress: draft.undoRemoval };
   const saveBar = (
     <Column gap="sm" style={isBarPinned && styles.pinnedBar}>
-      {draft.removedSong && hasChanges && (
+      {canUndo && !isLargeText && (
         <Notice
           icon="trash-outline"
           color="textSecondary"
           message={t('setlists.songRemoved', { title: draft.removedSong.title })}
-          action={{ title: t('setlists.undo'), onPress: draft.undoRemoval }}
+          action={undoAction}
         />
       )}
       <Button
@@ -69,6 +71,11 @@ const SetlistEditorScreen = ({ route: { params } }) => {
         }
       />
       {isBarPinned && saveBar}
+      {canUndo && isLargeText && (
+        <Column style={styles.pinnedBar}>
+          <Button variant="subtle" isCompact {...undoAction} />
+        </Column>
+      )}
       <DiscardChangesGuard hasChanges={hasChanges} />
     </Screen>
   );
