@@ -16,9 +16,11 @@ const signIn = signInWithQuestions();
 const signInWithHistory = signInWithQuestions('Quiero algo lento y pesado, cantado en español');
 const askAboutDates = chainSteps(sendQuestion('¿Tocan pronto?'), acceptConsent);
 
-const buildFailureScene = (name, error) => ({
+const buildFailureScene = (name) => ({
   name,
-  prepare: chainSteps(signInWithHistory, (app) => app.failOperation('generateAiResponse', error)),
+  prepare: chainSteps(signInWithHistory, (app) =>
+    app.failOperation('generateAiResponse', { status: 502, code: 'aiFailed' }),
+  ),
   show: askAboutDates,
 });
 
@@ -34,10 +36,14 @@ module.exports = [
     prepare: chainSteps(signInWithHistory, (app) => app.delayOperation('generateAiResponse')),
     show: askAboutDates,
   },
-  buildFailureScene('failed', { status: 502, code: 'aiFailed' }),
-  buildFailureScene('limit', { status: 429, code: 'dailyLimitReached' }),
+  buildFailureScene('failed'),
   {
-    ...buildFailureScene('failed-twice', { status: 502, code: 'aiFailed' }),
+    name: 'limit',
+    prepare: signInWithQuestions(...Array(30).fill('Algo lento y pesado')),
+    show: askAboutDates,
+  },
+  {
+    ...buildFailureScene('failed-twice'),
     show: chainSteps(askAboutDates, sendQuestion('¿Cuál es su mejor disco?')),
   },
   {

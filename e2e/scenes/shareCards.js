@@ -2,20 +2,27 @@ const { storeSetlist } = require('../support/aiSteps');
 const { createMember } = require('../support/backend');
 const { LONG_QUOTE, SHORT_QUESTIONS } = require('../support/gameRecords');
 const {
-  captureShare,
   completePersonalityTest,
   playTriviaRound,
   signInAsPlayer,
 } = require('../support/gameSteps');
 const { chainSteps, pressControl } = require('../support/sceneSteps');
 
-/** Presses the share button `name`, then replaces the app with the picture that it shared. */
+// Unlike a phone's, the browser's capture ignores `object-fit`, so a scene shows the view itself.
+const replaceAppWithSharedView = () => {
+  globalThis.estruendoServices.adapters.sharing.shareView = async (view) => {
+    const card = Object.assign(view.cloneNode(true), { id: 'shared-card' });
+    card.style.zoom = 320 / view.offsetWidth;
+    document.getElementById('root').style.display = 'none';
+    document.body.append(card);
+  };
+};
+
+/** Presses the share button `name`, then replaces the app with the card that it shared. */
 const showSharedImage = (name) => async (app) => {
-  const { imageDataUrl } = await captureShare(app, name);
-  await app.page.locator('#root').evaluate((root, url) => {
-    root.style.display = 'none';
-    root.insertAdjacentHTML('afterend', `<img src="${url}" width="100%">`);
-  }, imageDataUrl);
+  await app.page.evaluate(replaceAppWithSharedView);
+  await app.page.getByRole('button', { name, exact: true }).click();
+  await app.page.locator('#shared-card').waitFor();
 };
 
 const buildSetlistScene = (name, songCount) => ({
