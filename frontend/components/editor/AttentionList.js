@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { listAttentionItems } from '../../utils/editor/attentionItems';
+import { getFeedState, listAttentionItems } from '../../utils/editor/attentionItems';
 import { getErrorMessage } from '../../utils/errorMessages';
 import Card from '../ui/Card';
 import ErrorNotice from '../ui/ErrorNotice';
+import Notice from '../ui/Notice';
 import Section from '../ui/Section';
 import Skeleton, { SkeletonRows } from '../ui/Skeleton';
 import ActionRow from './ActionRow';
@@ -19,12 +20,17 @@ const AttentionList = ({ query }) => {
   if (isOffline && !dashboard) {
     return null;
   }
+  const hasError = Boolean(error) && !isOffline;
   const items = dashboard && listAttentionItems(dashboard);
-  const isUpToDate = items?.length === 0 && !dashboard.feedStatus.failureCode;
+  const isFeedWorking = dashboard && getFeedState(dashboard.feedStatus) === 'succeeded';
+  const isUpToDate = isFeedWorking && items.length === 0;
+  if (isUpToDate && !hasError) {
+    return <Notice icon="checkmark-circle" color="success" title={t('editor.attention.none')} />;
+  }
 
   return (
-    <Section title={t(isUpToDate ? 'editor.attention.none' : 'editor.attention.title')}>
-      {error && !isOffline && (
+    <Section title={t('editor.attention.title')}>
+      {hasError && (
         <ErrorNotice
           message={getErrorMessage(error)}
           action={{ title: t('actions.retry'), onPress: query.refetch }}
@@ -37,12 +43,12 @@ const AttentionList = ({ query }) => {
           </Skeleton>
         </Card>
       )}
-      {dashboard && (
+      {dashboard && !isUpToDate && (
         <Card isList>
           {items.map(({ route, ...item }) => (
             <ActionRow key={item.icon} {...item} onPress={() => navigation.navigate(...route)} />
           ))}
-          <FeedStatusRow feedStatus={dashboard.feedStatus} />
+          {!isFeedWorking && <FeedStatusRow feedStatus={dashboard.feedStatus} />}
         </Card>
       )}
     </Section>

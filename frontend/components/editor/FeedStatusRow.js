@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { formatAge } from '../../utils/dates';
+import { getFeedState } from '../../utils/editor/attentionItems';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
@@ -10,13 +11,6 @@ import ActionRow from './ActionRow';
 const STATE_COLORS = { succeeded: 'success', pending: 'warning', failed: 'danger' };
 
 const lowerFirstLetter = (text) => text[0].toLowerCase() + text.slice(1);
-
-const getFeedState = ({ failureCode, lastSucceededAt }) => {
-  if (failureCode) {
-    return 'failed';
-  }
-  return lastSucceededAt ? 'succeeded' : 'pending';
-};
 
 const FeedStatusRow = ({ feedStatus }) => {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ActionRow from '../../components/editor/ActionRow';
 import AttentionList from '../../components/editor/AttentionList';
+import FeedStatusRow from '../../components/editor/FeedStatusRow';
 import RecordTypeGrid from '../../components/editor/RecordTypeGrid';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
@@ -14,11 +15,13 @@ import Section from '../../components/ui/Section';
 import StackHeader from '../../components/ui/StackHeader';
 import { useEditorDashboard } from '../../hooks/useEditorRecords';
 import { SPACING } from '../../theme';
+import { getFeedState } from '../../utils/editor/attentionItems';
 import { RECORD_TYPES } from '../../utils/editor/recordForms';
 
 const EditorHomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const query = useEditorDashboard();
+  const feedStatus = query.data?.feedStatus;
   return (
     <Screen hasGradient>
       <StackHeader title={t('editor.home.title')} />
@@ -54,6 +57,9 @@ const EditorHomeScreen = ({ navigation }) => {
               detail={t('editor.home.reportsDetail')}
               onPress={() => navigation.navigate('AiReports')}
             />
+            {feedStatus && getFeedState(feedStatus) === 'succeeded' && (
+              <FeedStatusRow feedStatus={feedStatus} />
+            )}
           </Card>
         </Section>
       </ScrollContent>

@@ -33,6 +33,15 @@ test('the home says why the feed failed', async () => {
   expect(screen.getByText('El blog tarda demasiado en responder')).toBeVisible();
 });
 
+test('a working feed is among the tools, not the things that need attention', async () => {
+  await renderHome({ activeQuestionCount: 7 });
+
+  const [firstText, secondText] = screen.getAllByText(/^(Herramientas|Última lectura del blog)/);
+
+  expect(firstText).toHaveTextContent('Herramientas');
+  expect(secondText).toHaveTextContent(/^Última lectura/);
+});
+
 test('too few active questions lead to the question form', async () => {
   await renderHome({ activeQuestionCount: 7 });
 

@@ -54,3 +54,10 @@ export const listAttentionItems = (dashboard) =>
   [buildPostponedItem, buildQuestionItem, buildQuoteItem, buildReportItem]
     .map((buildItem) => buildItem(dashboard))
     .filter(Boolean);
+
+export const getFeedState = ({ failureCode, lastSucceededAt }) => {
+  if (failureCode) {
+    return 'failed';
+  }
+  return lastSucceededAt ? 'succeeded' : 'pending';
+};
