@@ -1,8 +1,9 @@
+import groupBy from 'lodash/groupBy';
 import { useTranslation } from 'react-i18next';
 import { useBandOptions } from '../../hooks/useBandOptions';
 import { useSearchField } from '../../hooks/useSearch';
 import { useTheme } from '../../theme';
-import { formatLocation } from '../../utils/catalogueText';
+import { formatCountry, formatLocation } from '../../utils/catalogueText';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import Button from '../ui/Button';
@@ -66,7 +67,10 @@ const BandPickerSheet = ({
   const typedName = fieldProps.value.trim();
   const groups = [
     { heading: t('bandPicker.favourites'), bands: query.favouriteBands },
-    { heading: t('bandPicker.catalogue'), bands: query.otherBands },
+    ...Object.entries(groupBy(query.otherBands, 'country')).map(([country, bands]) => ({
+      heading: formatCountry(country),
+      bands,
+    })),
   ].filter(({ bands }) => bands.length > 0);
 
   const selectBand = (band) => {

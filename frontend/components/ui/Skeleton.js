@@ -10,7 +10,7 @@ const PULSE_MS = 800;
 const LINE_WIDTHS = ['38%', '96%', '70%', '84%'];
 
 /** Wraps SkeletonBlocks in the shape of the content that is loading. */
-const Skeleton = ({ children }) => {
+const Skeleton = ({ style, children }) => {
   const { t } = useTranslation();
   const { device } = useAdapters();
   const { isMotionReduced } = useTheme();
@@ -36,7 +36,7 @@ const Skeleton = ({ children }) => {
       accessible
       role="progressbar"
       aria-label={t('states.loading')}
-      style={[styles.skeleton, { opacity }]}
+      style={[styles.skeleton, style, { opacity }]}
     >
       {children}
     </Animated.View>

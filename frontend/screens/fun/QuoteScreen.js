@@ -1,17 +1,37 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import GameStateScreen from '../../components/games/GameStateScreen';
 import QuotePoster from '../../components/games/QuotePoster';
 import DarkScheme from '../../components/ui/DarkScheme';
 import DetailStateScreen from '../../components/ui/DetailStateScreen';
 import { hasContent } from '../../components/ui/QueryState';
 import RefreshNotice from '../../components/ui/RefreshNotice';
+import Skeleton, { SkeletonBlock } from '../../components/ui/Skeleton';
 import { useQuote } from '../../hooks/useQuote';
+import { MIN_HEIGHTS, RADII } from '../../theme';
+
+const QuoteSkeleton = () => (
+  <Skeleton style={styles.skeleton}>
+    <SkeletonBlock width="45%" height={13} />
+    {['96%', '84%', '60%'].map((width) => (
+      <SkeletonBlock key={width} width={width} height={32} />
+    ))}
+    <SkeletonBlock width="55%" height={16} />
+    <SkeletonBlock height={MIN_HEIGHTS.button} radius={RADII.pill} />
+  </Skeleton>
+);
 
 const QuoteScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const query = useQuote();
   if (!hasContent(query)) {
-    return <DetailStateScreen query={query} title={t('games.tiles.quote')} />;
+    return (
+      <DetailStateScreen
+        query={query}
+        title={t('games.tiles.quote')}
+        skeleton={<QuoteSkeleton />}
+      />
+    );
   }
   if (query.data === null) {
     return (
@@ -32,5 +52,9 @@ const QuoteScreen = ({ navigation }) => {
     </DarkScheme>
   );
 };
+
+const styles = StyleSheet.create({
+  skeleton: { flexGrow: 1, justifyContent: 'flex-end' },
+});
 
 export default QuoteScreen;

@@ -8,17 +8,26 @@ import IconButton from '../../components/ui/IconButton';
 import OfflineBanner from '../../components/ui/OfflineBanner';
 import PosterText from '../../components/ui/PosterText';
 import { hasContent } from '../../components/ui/QueryState';
+import Skeleton, { SkeletonBlock, SkeletonLines } from '../../components/ui/Skeleton';
 import { useExternalActions } from '../../hooks/useExternalActions';
 import { useNewsItem } from '../../hooks/useNews';
 import { getMainCategory, joinDetails } from '../../utils/catalogueText';
 import { formatInstant } from '../../utils/dates';
+
+const ArticleSkeleton = () => (
+  <Skeleton>
+    <SkeletonBlock height={280} />
+    <SkeletonLines lineCount={4} />
+    <SkeletonLines lineCount={4} />
+  </Skeleton>
+);
 
 const NewsDetailScreen = ({ route }) => {
   const { t } = useTranslation();
   const { openLink, shareText } = useExternalActions();
   const query = useNewsItem(route.params.id);
   if (!hasContent(query)) {
-    return <DetailStateScreen query={query} />;
+    return <DetailStateScreen query={query} skeleton={<ArticleSkeleton />} />;
   }
 
   const { id, title, link, imageUrl, categories, publishedAt, readingMinutes, bodyHtml } =
