@@ -5,9 +5,27 @@ const NAMES_BY_LANGUAGE = {
   en: require('i18n-iso-countries/langs/en.json').countries,
 };
 
-// The countries whose shortest alias is inaccurate or ambiguous.
+// The countries whose shortest name in the library is misspelt, ambiguous or not in common use.
 const PREFERRED_NAMES_BY_LANGUAGE = {
-  en: { CD: 'Democratic Republic of the Congo', GB: 'United Kingdom' },
+  es: {
+    BH: 'Baréin',
+    BJ: 'Benín',
+    BW: 'Botsuana',
+    FJ: 'Fiyi',
+    KP: 'Corea del Norte',
+    KR: 'Corea del Sur',
+    LA: 'Laos',
+    PG: 'Papúa Nueva Guinea',
+    SR: 'Surinam',
+    SY: 'Siria',
+    VG: 'Islas Vírgenes Británicas',
+  },
+  en: {
+    CD: 'Democratic Republic of the Congo',
+    FM: 'Micronesia',
+    GB: 'United Kingdom',
+    MD: 'Moldova',
+  },
 };
 
 const COUNTRIES = Object.keys(NAMES_BY_LANGUAGE.es);
@@ -16,11 +34,15 @@ const COUNTRIES = Object.keys(NAMES_BY_LANGUAGE.es);
 const FIRST_COUNTRIES = ['ES', 'MX', 'AR', 'CO', 'CL', 'PE'];
 
 /** Returns every known name of an ISO 3166 alpha-2 `country`, abbreviations included. */
-const getCountryAliases = (country, language) => [NAMES_BY_LANGUAGE[language][country]].flat();
+const getCountryAliases = (country, language) =>
+  [
+    PREFERRED_NAMES_BY_LANGUAGE[language][country] ?? [],
+    NAMES_BY_LANGUAGE[language][country],
+  ].flat();
 
 /** Returns the shortest name that is not an abbreviation: "United States", not "USA". */
 const getCountryName = (country, language) =>
-  PREFERRED_NAMES_BY_LANGUAGE[language]?.[country] ??
+  PREFERRED_NAMES_BY_LANGUAGE[language][country] ??
   getCountryAliases(country, language)
     .filter((name) => name !== name.toUpperCase())
     .sort((first, second) => first.length - second.length)[0];

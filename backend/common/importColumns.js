@@ -70,8 +70,8 @@ const IMPORT_COLUMNS = {
     },
     formedYear: {
       es: 'año de formación',
-      en: 'formed year',
-      aliases: ['año', 'año formación', 'fundación', 'year', 'formed', 'year formed'],
+      en: 'year formed',
+      aliases: ['año', 'año formación', 'fundación', 'year', 'formed', 'formed year'],
     },
     imageUrl: imageColumn,
   },

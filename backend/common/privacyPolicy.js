@@ -10,7 +10,7 @@ const es = {
       paragraphs: [
         'Guardamos tu correo para identificarte y enviarte el código de acceso. Si entras con Google, solo le pedimos tu correo y el identificador de tu cuenta.',
         'Guardamos lo que añades a tu perfil (nombre, foto, biografía, ciudad, país y géneros) y tus preferencias de avisos. Tu perfil no se muestra a otros fans. La foto se guarda sin metadatos, en una dirección que solo puede abrir quien la conozca.',
-        'Tus favoritos, partidas de trivia, resultados, setlists y logros se conservan hasta que los borres o elimines tu cuenta. Los avisos, los votos y los reportes caducan a los 90 días.',
+        'Tus favoritos, rondas de trivia, resultados, setlists y logros se conservan hasta que los borres o elimines tu cuenta. Los avisos, los votos y los reportes caducan a los 90 días.',
       ],
     },
     guests: {
@@ -24,7 +24,7 @@ const es = {
       title: 'Inteligencia artificial',
       paragraphs: [
         'Solo con tu permiso enviamos datos a un modelo de IA, que puede ser de un proveedor externo. El asistente recibe tus últimos mensajes, tu ciudad, tu país, tus géneros y tus bandas y eventos favoritos. El recomendador y el generador de setlists reciben solo lo que eliges en ellos. Nunca añadimos tu nombre ni tu correo.',
-        'La conversación caduca a los 365 días, y puedes borrarla antes. Las recomendaciones y los setlists generados que no guardes caducan a los 30 días. Si reportas una respuesta, la redacción la lee sin tu pregunta y sin saber quién eres. Puedes retirar tu permiso en Ajustes.',
+        'La conversación caduca a los 365 días, y puedes borrarla antes. Las recomendaciones y los setlists generados que no guardes caducan a los 30 días. Si reportas una respuesta, el equipo de edición la lee sin tu pregunta y sin saber quién eres. Puedes retirar tu permiso en Ajustes.',
       ],
     },
     processors: {
@@ -45,7 +45,7 @@ const es = {
       title: 'Eliminar tu cuenta',
       paragraphs: [
         'En Estruendo, abre Perfil, Ajustes, «Eliminar mi cuenta» y escribe ELIMINAR. Si ya no tienes la app, pídenoslo escribiendo desde el correo de tu cuenta.',
-        'El acceso termina al instante. En 30 días como máximo borramos tu perfil, tu correo, tus fotos, favoritos, partidas, votos, resultados, setlists, logros, conversaciones, reportes y avisos.',
+        'El acceso termina al instante. En 30 días como máximo borramos tu perfil, tu correo, tus fotos, favoritos, rondas, votos, resultados, setlists, logros, conversaciones, reportes y avisos.',
         'Solo quedan los totales anónimos de las batallas y, si editabas el catálogo, lo que publicaste, sin vínculo contigo.',
       ],
     },
@@ -66,7 +66,7 @@ const en = {
     account: {
       title: 'If you have an account',
       paragraphs: [
-        'We keep your e-mail address to identify you and send your sign-in code. If you sign in with Google, we ask it only for your address and your account identifier.',
+        'We keep your e-mail address to identify you and send your sign-in code. If you sign in with Google, we ask it only for your e-mail address and your account identifier.',
         'We keep what you add to your profile (name, photo, bio, city, country and genres) and your notification choices. Your profile is not shown to other fans. The photo is stored without metadata, at an address that only someone who knows it can open.',
         'Your favourites, trivia rounds, results, setlists and achievements are kept until you delete them or your account. Notifications, votes and reports expire after 90 days.',
       ],
@@ -102,7 +102,7 @@ const en = {
     deletion: {
       title: 'Delete your account',
       paragraphs: [
-        'In Estruendo, open Profile, Settings, “Delete my account” and type DELETE. If you no longer have the app, ask us by writing from the address of your account.',
+        'In Estruendo, open Profile, Settings, “Delete my account” and type DELETE. If you no longer have the app, ask us by writing from the e-mail address of your account.',
         'Access ends at once. Within 30 days we erase your profile, e-mail address, photos, favourites, rounds, votes, results, setlists, achievements, conversations, reports and notifications.',
         'All that stays is the anonymous battle totals and, if you edited the catalogue, what you published, with no link to you.',
       ],

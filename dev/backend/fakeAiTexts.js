@@ -39,6 +39,8 @@ const STATUS_NOTES = {
   en: { scheduled: '', postponed: ' (postponed, no new date)', cancelled: ' (cancelled)' },
 };
 
+const DATE_LOCALES = { es: 'es', en: 'en-GB' };
+
 const getGenreName = (band, language) => GENRE_NAMES[band.genres[0]][language].toLowerCase();
 
 const formatEventLines = (events, language) =>
@@ -46,7 +48,7 @@ const formatEventLines = (events, language) =>
     .map(({ name, start, venue, city, status }) => {
       const [, localDate] = start.split(' ');
       const dateOptions = { day: 'numeric', month: 'long', timeZone: 'UTC' };
-      const date = new Date(localDate).toLocaleDateString(language, dateOptions);
+      const date = new Date(localDate).toLocaleDateString(DATE_LOCALES[language], dateOptions);
       return `• ${name}: ${date}, ${venue}, ${city}${STATUS_NOTES[language][status]}`;
     })
     .join('\n');
@@ -73,7 +75,7 @@ const TEXTS_BY_LANGUAGE = {
   },
   en: {
     refusal: 'I can’t help with that. Ask me about bands, albums or concerts.',
-    noEvents: 'I see no date in the agenda. Favourite your bands and we’ll let you know.',
+    noEvents: 'There are no dates in the agenda. Favourite your bands and we’ll let you know.',
     formatEvents: (events) => `Next in the agenda:\n${formatEventLines(events, 'en')}`,
     formatSuggestion: ([first, second]) =>
       `Start with ${first.name}: ${getGenreName(first, 'en')} made in ${first.city} since ${first.formedYear}. If you want more, go on to ${second.name}.`,
@@ -81,7 +83,7 @@ const TEXTS_BY_LANGUAGE = {
       `Their ${getGenreName(band, 'en')} is the closest to what you already play.`,
       `They have been sharpening riffs in ${band.city} since ${band.formedYear}.`,
       `Pure ${getGenreName(band, 'en')} with choruses to lose your voice to.`,
-      `The best-kept secret in ${band.city}, above all on stage.`,
+      `The best-kept secret in ${band.city}, especially live.`,
       `A good way into ${getGenreName(band, 'en')}.`,
     ],
     setlistTitles: {

@@ -22,7 +22,7 @@ const LONGEST_FIELDS = {
 
 const FAVOURITE_IDS = {
   band: ['yunque-negro', 'anima', 'lobo-de-mar', 'las-furias', 'faro-de-camanchaca', 'zarpazo'],
-  event: ['gira-hierro-y-ceniza', 'asfalto-en-directo', 'yunque-negro-fin-de-gira'],
+  event: ['gira-hierro-y-ceniza', 'polvo-y-gasolina', 'yunque-negro-fin-de-gira'],
 };
 
 const signInAs =

@@ -61,7 +61,7 @@ module.exports = [
   { name: 'date-filter', path, show: chainSteps(expandFilters, pressControl('Fecha')) },
   { name: 'event', path: `/events/${TOUR_EVENT_ID}` },
   { name: 'event-offline', path: `/events/${TOUR_EVENT_ID}`, show: goOfflineWhenIdle },
-  { name: 'event-cancelled', path: '/events/asfalto-en-directo' },
+  { name: 'event-cancelled', path: '/events/polvo-y-gasolina' },
   { name: 'event-postponed', path: '/events/replica-nueve-epicentro' },
   { name: 'event-sold-out', path: '/events/lobo-de-mar-marea-roja' },
   { name: 'event-past', path: '/events/bruma-eterna-presenta-neboa' },

@@ -39,7 +39,7 @@ const buildEventContent = (fields, changes) => {
 const CONTENTS = [
   buildEventContent({ name: 'Gira Hierro y Ceniza' }),
   buildEventContent({ name: 'Noche de doom' }, { startsAt: `${getFutureDate(64)}T19:30:00Z` }),
-  buildEventContent({ name: 'Asfalto en directo', city: 'Valencia' }, { status: 'cancelled' }),
+  buildEventContent({ name: 'Polvo y gasolina', city: 'Valencia' }, { status: 'cancelled' }),
   buildReleaseAnnouncement({
     after: {
       bandId: furias.id,

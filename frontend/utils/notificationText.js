@@ -18,9 +18,7 @@ const formatBandNames = ({ count, names }) => {
     const otherCount = count - names.length;
     return i18n.t('events.lineupWithMore', { names: names.join(', '), otherCount });
   }
-  return count === 1
-    ? names[0]
-    : getText('nameList', { names: names.slice(0, -1).join(', '), lastName: names[count - 1] });
+  return names.join(', ');
 };
 
 const describeBands = (key, bands) =>

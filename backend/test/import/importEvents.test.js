@@ -51,6 +51,7 @@ const VALID_CELLS = [
     { endsAt: null, ticketUrl: null },
   ],
   [{ país: 'spain' }, { country: 'ES' }],
+  [{ país: 'Corea del Sur', 'zona horaria': '' }, { country: 'KR' }],
   [
     { 'zona horaria': 'Canarias' },
     { timeZone: 'Atlantic/Canary', startsAt: '2027-04-03T20:00:00.000Z' },

@@ -10,8 +10,6 @@ import ActionRow from './ActionRow';
 
 const STATE_COLORS = { succeeded: 'success', pending: 'warning', failed: 'danger' };
 
-const lowerFirstLetter = (text) => text[0].toLowerCase() + text.slice(1);
-
 const FeedStatusRow = ({ feedStatus }) => {
   const { t } = useTranslation();
   const now = useNow();
@@ -22,7 +20,7 @@ const FeedStatusRow = ({ feedStatus }) => {
   const cause =
     failureCode && t([`editor.feed.causes.${failureCode}`, 'editor.feed.causes.unknown']);
   const lastSuccess = lastSucceededAt
-    ? t('editor.feed.lastSuccess', { age: lowerFirstLetter(formatAge(lastSucceededAt, now)) })
+    ? t('editor.feed.lastSuccess', { age: formatAge(lastSucceededAt, now) })
     : t('editor.feed.noSuccess');
   const closeSheet = () => setIsOpen(false);
 

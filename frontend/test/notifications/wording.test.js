@@ -76,8 +76,8 @@ test.each([
     }),
     [
       'Cambio de fecha: Gira Hierro y Ceniza',
-      'Ahora: Vie 2 abr · 21:00',
-      'Antes: Vie 5 mar · 21:00',
+      'Ahora: vie 2 abr · 21:00',
+      'Antes: vie 5 mar · 21:00',
       'Pasa de Sala Caldera a La Nave, Madrid',
     ],
   ],
@@ -87,7 +87,7 @@ test.each([
     [
       'Cambio de fecha: Gira Hierro y Ceniza',
       'Ahora: 5 mar 2028 · 21:00',
-      'Antes: Vie 5 mar · 21:00',
+      'Antes: vie 5 mar · 21:00',
       'Sala Caldera, Madrid',
     ],
   ],
@@ -96,8 +96,8 @@ test.each([
     buildUpdate('eventRescheduled', ['startsAt'], { startsAt: '2027-03-05T19:30:00.000Z' }),
     [
       'Cambio de horario: Gira Hierro y Ceniza',
-      'Ahora: Vie 5 mar · 20:30',
-      'Antes: Vie 5 mar · 21:00',
+      'Ahora: vie 5 mar · 20:30',
+      'Antes: vie 5 mar · 21:00',
       'Sala Caldera, Madrid',
     ],
   ],
@@ -133,7 +133,12 @@ test.each([
       {},
       { addedBands: summarizeBands('A', 'B'), removedBands: summarizeBands('C') },
     ),
-    ['Cambio de cartel: Gira Hierro y Ceniza', 'Se suman A y B', 'Ya no toca C', DATE_AND_VENUE],
+    [
+      'Cambio de cartel: Gira Hierro y Ceniza',
+      'Novedades en el cartel: A, B',
+      'Baja en el cartel: C',
+      DATE_AND_VENUE,
+    ],
   ],
   [
     'a new end and lineup',
@@ -145,8 +150,8 @@ test.each([
     ),
     [
       'Hay cambios: Gira Hierro y Ceniza',
-      'Ahora termina: Sáb 6 mar · 01:00',
-      'Se suma A',
+      'Ahora termina: sáb 6 mar · 01:00',
+      'Novedad en el cartel: A',
       DATE_AND_VENUE,
     ],
   ],

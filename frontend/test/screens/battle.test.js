@@ -136,7 +136,7 @@ test('a pair with a queued vote is excluded after a restart, and takes no second
 });
 
 test.each([
-  [{ bandB: null }, 'Yunque Negro aún no tiene rival'],
+  [{ bandB: null }, 'Aún no hay rival para Yunque Negro'],
   [{ bandA: null, bandB: null }, 'Todavía no hay batallas'],
 ])('a battle with %j shows "%s"', async (fields, expectedText) => {
   await renderBattle({ responses: { getBattle: buildTestBattle(fields) } });

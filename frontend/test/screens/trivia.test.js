@@ -50,7 +50,7 @@ test('a wrong answer gets a haptic, an announcement, the solution and the explan
   expect(screen.getByText('Nacieron junto al Ebro.')).toBeVisible();
   expect(adapters.device.playHaptic).toHaveBeenCalledTimes(1);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    'Casi. Solución: Zaragoza. Nacieron junto al Ebro.',
+    'No es esa. Solución: Zaragoza. Nacieron junto al Ebro.',
   );
 });
 
