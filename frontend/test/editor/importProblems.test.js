@@ -28,7 +28,10 @@ const PROBLEM_CODES = [
     /(?:code: |CellError\(\s*)'(\w+)'/g,
   ),
   ...findCodes(importSources, /'((?:unknown|invalid|missing)[A-Z]\w+)'/g),
-  ...findCodes(readText('backend/common/validation.js'), /^ {2}\w+: '(\w+)',$/gm),
+  ...findCodes(
+    readText('backend/common/validation.js').match(/CODE_BY_KEYWORD = {[^}]+/)[0],
+    /^ {2}\w+: '(\w+)',$/gm,
+  ),
 ];
 const REFUSAL_CODES = findCodes(importSources, /ApiError\(\d+, '(\w+)'/g);
 

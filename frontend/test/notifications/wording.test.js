@@ -56,7 +56,7 @@ test.each([
   [
     'an imported tour',
     buildTestNotification({ kind: 'newEvents', eventCount: 6, bandId: 'yunque-negro' }),
-    ['6 fechas nuevas: Yunque Negro', `La primera: ${DATE_AND_VENUE}`],
+    ['6 fechas nuevas: Yunque Negro', 'La primera: vie 5 mar · 21:00 · Sala Caldera, Madrid'],
   ],
   [
     'imported dates of two bands',
@@ -65,7 +65,11 @@ test.each([
       eventCount: 3,
       favouriteBands: summarizeBands('A', 'B'),
     }),
-    ['3 fechas nuevas: Gira Hierro y Ceniza y 2 más', 'Con A y B', `La primera: ${DATE_AND_VENUE}`],
+    [
+      '3 fechas nuevas: Gira Hierro y Ceniza y 2 más',
+      'Con A, B',
+      'La primera: vie 5 mar · 21:00 · Sala Caldera, Madrid',
+    ],
   ],
   [
     'a new date and venue',

@@ -1,3 +1,4 @@
+import { wrapEmail } from '../../utils/lineBreaks';
 import { answerEveryQuestion, completePersonalityTest } from '../support/gameSupport';
 import { pressControl, typeText } from '../support/renderApp';
 
@@ -16,7 +17,7 @@ export const requestSignInCode = async () => {
 export const GUEST_VISITS = [
   ['Profile', 'profile', 'Tu sitio en primera fila'],
   ['SignIn', 'sign-in', 'No te pierdas ni un concierto'],
-  ['SignInCode', 'sign-in', 'editor@example.com', requestSignInCode],
+  ['SignInCode', 'sign-in', wrapEmail('editor@example.com'), requestSignInCode],
 ];
 
 export const EDITOR_VISITS = [
