@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
@@ -27,6 +28,7 @@ const ThemeProvider = ({ children }) => {
   const { fontScale } = useWindowDimensions();
   const isMotionReduced = useIsMotionReduced();
   const scheme = themePreference === 'system' ? systemScheme : themePreference;
+  const systemBarStyle = scheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {
     device.setNativeTheme(themePreference);
@@ -47,7 +49,8 @@ const ThemeProvider = ({ children }) => {
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={systemBarStyle} />
+      <NavigationBar style={systemBarStyle} />
       {children}
     </ThemeContext>
   );

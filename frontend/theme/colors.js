@@ -3,6 +3,8 @@ const SHARED_COLORS = {
   onAccent: '#FFFFFF',
   // Borders only: its contrast is too low for text.
   outline: '#7C7884',
+  // Android draws it behind selected text as given, so it is translucent.
+  textSelection: 'rgba(138, 43, 226, 0.4)',
   // Text and controls over artwork are the same in both themes.
   onArtwork: '#FFFFFF',
   onArtworkAccent: '#E2BCFF',

@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { FONTS, MIN_HEIGHTS, SPACING, createUseStyles, useTheme } from '../../theme';
 
 /** A themed, labelled TextInput without a frame. It fills its Row. */
@@ -9,7 +9,9 @@ const AppTextInput = ({ label, style, ...props }) => {
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.accent}
+      selectionColor={Platform.OS === 'android' ? colors.textSelection : colors.accent}
+      selectionHandleColor={colors.accent}
+      cursorColor={colors.accent}
       keyboardAppearance={scheme}
       style={[styles.input, style]}
       {...props}
