@@ -1,16 +1,11 @@
-import { Dimensions, Text, TextInput } from 'react-native';
+import { Dimensions, Text } from 'react-native';
 
-const buildTextSizeAdjust = (scaleExpression) => `calc(${scaleExpression} * 100%)`;
-
-/** Applies `allowFontScaling` and `maxFontSizeMultiplier`, which react-native-web ignores. */
-const applyScaleLimits = (component) => {
-  const { render } = component;
-  component.render = (props, ref) => {
-    const maxScale = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
-    const limitStyle = maxScale && {
-      textSizeAdjust: buildTextSizeAdjust(`min(var(--font-scale), ${maxScale})`),
-    };
-    return render({ ...props, style: [props.style, limitStyle] }, ref);
+/** Applies `allowFontScaling`, which react-native-web ignores. */
+const applyFontScalingProp = () => {
+  const { render } = Text;
+  Text.render = (props, ref) => {
+    const unscaledStyle = props.allowFontScaling === false && { textSizeAdjust: '100%' };
+    return render({ ...props, style: [props.style, unscaledStyle] }, ref);
   };
 };
 
@@ -24,9 +19,8 @@ export const simulateFontScale = (initialFontScale) => {
   Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
   // A resize replaces the dimensions object, so the scale is assigned again before others read it.
   Dimensions.addEventListener('change', () => Dimensions.get('window'));
-  document.body.style.textSizeAdjust = buildTextSizeAdjust('var(--font-scale)');
-  applyScaleLimits(Text);
-  applyScaleLimits(TextInput);
+  document.body.style.textSizeAdjust = 'calc(var(--font-scale) * 100%)';
+  applyFontScalingProp();
 
   const setFontScale = (nextFontScale) => {
     fontScale = nextFontScale;

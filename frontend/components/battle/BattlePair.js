@@ -93,7 +93,7 @@ const BattlePair = ({ battle: { bandA, bandB }, winnerId, onSelect }) => {
         aria-hidden
         style={[styles.versus, !isLargeText && { alignSelf: 'flex-start', marginTop: versusTop }]}
       >
-        <AppText variant="section" allowFontScaling={false}>
+        <AppText variant="section" maxFontScale={1}>
           VS
         </AppText>
       </View>

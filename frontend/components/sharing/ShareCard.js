@@ -56,7 +56,7 @@ const ShareCard = ({
         {children}
         <Row gap="xs" style={styles.brand}>
           <Logo size={22} onDisplay={onLogoDisplay} />
-          <AppText variant="section" color="onArtwork" allowFontScaling={false}>
+          <AppText variant="section" color="onArtwork" maxFontScale={1}>
             Estruendo
           </AppText>
         </Row>

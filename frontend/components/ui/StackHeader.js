@@ -13,7 +13,7 @@ const StackHeader = ({ title, isClose, children }) => (
       variant="section"
       role={title ? 'heading' : undefined}
       align="center"
-      maxFontSizeMultiplier={1.25}
+      maxFontScale={1.25}
       style={styles.title}
     >
       {title}

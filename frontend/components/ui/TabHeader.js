@@ -11,7 +11,7 @@ const TabHeader = ({ title, hasLogo = false, children }) => {
   return (
     <HeaderBar>
       {hasLogo && width >= MIN_WIDTH_WITH_LOGO && <Logo size={32} />}
-      <AppText variant="display" role="heading" maxFontSizeMultiplier={1.15} style={styles.title}>
+      <AppText variant="display" role="heading" maxFontScale={1.15} style={styles.title}>
         {title}
       </AppText>
       {children}
