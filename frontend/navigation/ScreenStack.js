@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from '../theme';
 
 const Stack = createStackNavigator();
@@ -9,6 +9,8 @@ const ScreenStack = ({ screens }) => {
   const screenOptions = {
     headerShown: false,
     cardStyle: styles.card,
+    // By default, a screen without an animation also loses iOS's swipe back.
+    gestureEnabled: Platform.OS === 'ios',
     ...(isMotionReduced && { animation: 'none' }),
   };
   return (

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import ConfirmSheet from '../ui/ConfirmSheet';
 
 /**
@@ -12,6 +13,18 @@ const DiscardChangesGuard = ({ hasChanges, ...sheetProps }) => {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  // After a blocked swipe, the navigator gives the focus back to the field behind the sheet.
+  useEffect(() => {
+    if (blockedAction) {
+      const subscription = Keyboard.addListener('keyboardDidShow', () => {
+        if (navigation.isFocused()) {
+          Keyboard.dismiss();
+        }
+      });
+      return () => subscription.remove();
+    }
+  }, [blockedAction, navigation]);
 
   const leaveScreen = () => {
     setBlockedAction(null);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Keyboard, KeyboardAvoidingView, Modal, View } from 'react-native';
@@ -25,6 +26,8 @@ const Sheet = ({ title, action, isTall = false, footer, onClose, children }) => 
   const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  // A notification or a link can open another screen, which a Modal would cover.
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const progress = useAnimatedNumber(1, { initialValue: 0 });
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
@@ -37,7 +40,13 @@ const Sheet = ({ title, action, isTall = false, footer, onClose, children }) => 
   }, []);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      visible={isFocused}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       <Animated.View
         style={[styles.backdrop, { opacity: progress }]}
         onAccessibilityEscape={onClose}
