@@ -1,4 +1,5 @@
 import { requireOptionalNativeModule } from 'expo';
+import { Platform } from 'react-native';
 
 // Both systems recognize these. iOS rejects many of the phones' own locales, such as es-AR.
 const AMERICAN_LOCALES = { es: 'es-MX', en: 'en-US' };
@@ -13,6 +14,15 @@ const OUTCOME_BY_ERROR_CODE = {
 
 // The package throws at import in a build without its native module, such as Expo Go.
 const loadRecognizer = () => require('expo-speech-recognition').ExpoSpeechRecognitionModule;
+
+// The recognizer leaves iOS's audio session active, which keeps other apps' music paused.
+const releaseAudioSession = (recognizer) => {
+  try {
+    recognizer.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+  } catch {
+    // iOS throws while audio is still stopping, but deactivates the session.
+  }
+};
 
 const runRecognition = (recognizer, { lang, signal, onTranscript }) =>
   new Promise((resolve) => {
@@ -30,6 +40,9 @@ const runRecognition = (recognizer, { lang, signal, onTranscript }) =>
       recognizer.addListener('end', () => {
         subscriptions.forEach((subscription) => subscription.remove());
         signal.removeEventListener('abort', recognizer.abort);
+        if (Platform.OS === 'ios') {
+          releaseAudioSession(recognizer);
+        }
         resolve(signal.aborted ? 'finished' : outcome);
       }),
     ];

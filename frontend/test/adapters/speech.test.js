@@ -12,6 +12,7 @@ const mockRecognizer = {
   start: jest.fn(),
   stop: jest.fn(),
   abort: jest.fn(),
+  setAudioSessionActiveIOS: jest.fn(),
 };
 const mockLoadRecognizer = jest.fn(() => mockRecognizer);
 
@@ -82,6 +83,27 @@ test('transcribeSpeech reports each transcript and removes its listeners at the 
   expect(await outcome).toBe('finished');
   expect(onTranscript.mock.calls).toEqual([['Algo'], ['Algo lento']]);
   expect(listeners.size).toBe(0);
+});
+
+test("transcribeSpeech lets other apps' music resume at the end", async () => {
+  await startTranscription();
+
+  emitEvent('end');
+
+  expect(mockRecognizer.setAudioSessionActiveIOS).toHaveBeenCalledWith(false, {
+    notifyOthersOnDeactivation: true,
+  });
+});
+
+test('transcribeSpeech finishes when the audio session is busy', async () => {
+  mockRecognizer.setAudioSessionActiveIOS.mockImplementationOnce(() => {
+    throw new Error('Session deactivation failed');
+  });
+  const { outcome } = await startTranscription();
+
+  emitEvent('end');
+
+  expect(await outcome).toBe('finished');
 });
 
 test('transcribeSpeech does not start without the permission', async () => {
