@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { getCalendars } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState, Appearance } from 'react-native';
+import { AppState, Appearance, Platform } from 'react-native';
 import { clearCachedFiles } from './cachedFiles';
 
 const subscribeToForeground = (listener) => {
@@ -19,6 +19,8 @@ const subscribeToNetwork = (listener) => {
 
 export const device = {
   supportsNativeAnimation: true,
+  // VoiceOver has no trait for these roles, and React Native names two of them only in English.
+  unsupportedRoles: Platform.OS === 'ios' ? ['checkbox', 'radio', 'tab'] : [],
   getNow: () => new Date(),
   getTimeZone: () => getCalendars()[0].timeZone,
   createId: () => randomUUID(),

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader say `message` whenever it appears or changes. */
+/** Has the screen reader say `message`, after any other, whenever it appears or changes. */
 export const useAnnouncement = (message) => {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
     }
   }, [message]);
 };

@@ -1,6 +1,5 @@
 import { use, useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AutoScrollContext } from './AutoScrollView';
 import Notice from './Notice';
 
@@ -8,7 +7,6 @@ import Notice from './Notice';
 const ErrorNotice = ({ message, action }) => {
   const autoScroll = use(AutoScrollContext);
   const viewRef = useRef(null);
-  useAnnouncement(message);
 
   useEffect(() => {
     if (message) {

@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { FONTS, RADII, SPACING, createUseStyles, useTheme } from '../../theme';
 import AppText from './AppText';
 import Button from './Button';
@@ -6,10 +8,11 @@ import Column from './Column';
 import Icon from './Icon';
 import Row from './Row';
 
-/** An inline message. `color` tints its icon or bar; `action` holds the props of a text Button. */
+/** An announced, inline message. `color` tints its icon or bar; `action` is a text Button's props. */
 const Notice = ({ icon, color = 'warning', title, message, action }) => {
   const styles = useStyles();
   const { colors, isLargeText } = useTheme();
+  useAnnouncement(useIsFocused() && [title, message].filter(Boolean).join('. '));
   return (
     <Row
       isStackable
@@ -18,7 +21,7 @@ const Notice = ({ icon, color = 'warning', title, message, action }) => {
     >
       {!isLargeText && <Icon name={icon} size={20} color={color} />}
       <Column isFlexible>
-        <View accessible role="alert" aria-live="polite" style={styles.text}>
+        <View accessible role="alert" style={styles.text}>
           <AppText variant="caption">
             {Boolean(title) && (
               <AppText variant="caption" style={styles.title}>

@@ -14,7 +14,7 @@ const getGrantedPermission = async () => ({ status: 'granted', granted: true, ca
 
 Object.assign(globalThis.expo.modules, {
   ExpoApplication: { applicationId: appConfig.android.package },
-  ExpoNavigationBar: { setStyle: jest.fn(), setHidden: () => {} },
+  ExpoNavigationBar: { setStyle: () => {}, setHidden: () => {} },
   ExpoNotificationPermissionsModule: {
     getPermissionsAsync: getGrantedPermission,
     requestPermissionsAsync: getGrantedPermission,

@@ -1,7 +1,7 @@
 // The production entry point on each platform. Only native modules and the network are mocks.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
-import { AppRegistry, Linking } from 'react-native';
+import { AppRegistry, Linking, Platform } from 'react-native';
 import { FULL_SCREENS, TABS } from '../../navigation/screens';
 import { createStoredValue } from '../../services/storedValue';
 import { createFakeBackend } from '../support/fakeBackend';
@@ -64,6 +64,26 @@ test('every registered screen has a visit', () => {
   const visitedNames = [...GUEST_VISITS, ...EDITOR_VISITS].map(([screenName]) => screenName);
 
   expect(new Set(visitedNames)).toEqual(new Set(SCREENS.map(({ name }) => name)));
+});
+
+test("the chosen theme has a role and a state that the platform's screen reader knows", async () => {
+  const [role, state] =
+    Platform.OS === 'ios' ? ['button', { selected: true }] : ['radio', { checked: true }];
+
+  await openLink('settings');
+
+  expect(screen.getByRole(role, { name: 'Sistema', ...state })).toBeOnTheScreen();
+});
+
+test("a tab label's line height stops growing with its font size", async () => {
+  const expectedScale = Platform.OS === 'ios' ? 1 : 1.15;
+
+  await openLink('');
+
+  expect(screen.getByText('Diversión')).toHaveStyle({
+    fontSize: 12 * expectedScale,
+    lineHeight: 16 * expectedScale,
+  });
 });
 
 describe('for a guest', () => {

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@estruendo/common/durations';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, FlatList, Linking } from 'react-native';
 import { refuseWith } from '../support/fakeBackend';
 import {
   advanceTime,
@@ -261,4 +261,27 @@ test('a double tap on a row opens its event once', async () => {
   await settleApp();
 
   expect(screen.getAllByTestId('EventDetail', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test('a sheet does not cover the screen that a link opens', async () => {
+  await renderAgenda();
+  await pressControl('País');
+  const [, openLink] = Linking.addEventListener.mock.lastCall;
+
+  act(() => openLink({ url: 'estruendo://events/lima' }));
+  await settleApp();
+
+  expect(screen.queryByLabelText('Cerrar panel', { includeHiddenElements: true })).toBeNull();
+});
+
+test('going offline is announced once, however many screens are mounted', async () => {
+  const app = await renderAgenda();
+  await pressControl('Noticias', 'tab');
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+  await app.setOnline(false);
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
+    [expect.stringMatching(/^Sin conexión/), { queue: true }],
+  ]);
 });

@@ -49,8 +49,9 @@ test('a wrong answer gets a haptic, an announcement, the solution and the explan
   expect(screen.getByRole('button', { name: 'Zaragoza, respuesta correcta' })).toBeDisabled();
   expect(screen.getByText('Nacieron junto al Ebro.')).toBeVisible();
   expect(adapters.device.playHaptic).toHaveBeenCalledTimes(1);
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     'No es esa. Solución: Zaragoza. Nacieron junto al Ebro.',
+    { queue: true },
   );
 });
 

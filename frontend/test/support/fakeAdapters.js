@@ -57,6 +57,7 @@ const createFakeDevice = () => {
   const network = createEmitter();
   return {
     supportsNativeAnimation: false,
+    unsupportedRoles: [],
     getNow: () => new Date(),
     getTimeZone: jest.fn(() => process.env.TZ),
     createId: () => `id-${(idCount += 1)}`,
