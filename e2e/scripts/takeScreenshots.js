@@ -1,4 +1,5 @@
 const fs = require('node:fs');
+const { availableParallelism } = require('node:os');
 const { parseArgs } = require('node:util');
 const chunk = require('lodash/chunk');
 const groupBy = require('lodash/groupBy');
@@ -12,7 +13,7 @@ const { selectScenes, selectVariants } = require('../screenshots/selection');
 const { launchBrowser } = require('../support/browser');
 const { ensureStack } = require('../support/stack');
 
-const PARALLEL_PAGE_COUNT = 3;
+const PARALLEL_PAGE_COUNT = Math.min(availableParallelism() + 1, 6);
 const SCREENSHOTS_PER_SHEET = 8;
 
 const OPTIONS = {
