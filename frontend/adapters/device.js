@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { getCalendars } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState, Appearance, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, Appearance, Platform } from 'react-native';
 import { clearCachedFiles } from './cachedFiles';
 
 const subscribeToForeground = (listener) => {
@@ -24,6 +24,9 @@ export const device = {
   getNow: () => new Date(),
   getTimeZone: () => getCalendars()[0].timeZone,
   createId: () => randomUUID(),
+  /** Has the screen reader say `text` once it has finished speaking. */
+  announceText: (text) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
   // A phone without a vibration motor rejects the call.
   playHaptic: () => impactAsync(ImpactFeedbackStyle.Light).catch(() => {}),
   /** Makes keyboards, pickers and dialogs follow `theme`: `system`, `dark` or `light`. */

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAdapters } from './useServices';
 
-/** Has the screen reader say `message`, after any other, whenever it appears or changes. */
+/** Has the screen reader say `message` whenever it appears or changes. */
 export const useAnnouncement = (message) => {
+  const { device } = useAdapters();
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+      device.announceText(message);
     }
-  }, [message]);
+  }, [device, message]);
 };

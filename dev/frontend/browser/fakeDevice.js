@@ -14,6 +14,7 @@ const subscribeToNetwork = (listener) => {
 export const fakeDevice = {
   ...device,
   supportsNativeAnimation: false,
+  announceText: () => {},
   clearCachedFiles: async () => {},
   playHaptic: () => {},
   setNativeTheme: () => {},

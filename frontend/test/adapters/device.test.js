@@ -1,5 +1,5 @@
 import { impactAsync } from 'expo-haptics';
-import { AppState, Appearance, DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, AppState, Appearance, DeviceEventEmitter } from 'react-native';
 import { device } from '../../adapters/device';
 
 jest.mock('expo-haptics', () => ({ ImpactFeedbackStyle: {}, impactAsync: jest.fn() }));
@@ -77,4 +77,13 @@ test('playHaptic resolves on a phone without a vibration motor', async () => {
   impactAsync.mockRejectedValue(new Error('A haptics engine is not available on this device'));
 
   await expect(device.playHaptic()).resolves.toBeUndefined();
+});
+
+test('announceText does not interrupt the screen reader', () => {
+  device.announceText('Sin conexión');
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Sin conexión',
+    { queue: true },
+  );
 });

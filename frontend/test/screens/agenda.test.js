@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@estruendo/common/durations';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, FlatList, Linking } from 'react-native';
+import { FlatList, Linking } from 'react-native';
 import { refuseWith } from '../support/fakeBackend';
 import {
   advanceTime,
@@ -277,11 +277,10 @@ test('a sheet does not cover the screen that a link opens', async () => {
 test('going offline is announced once, however many screens are mounted', async () => {
   const app = await renderAgenda();
   await pressControl('Noticias', 'tab');
-  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
 
   await app.setOnline(false);
 
-  expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
-    [expect.stringMatching(/^Sin conexión/), { queue: true }],
+  expect(app.adapters.device.announceText.mock.calls).toEqual([
+    [expect.stringMatching(/^Sin conexión/)],
   ]);
 });

@@ -1,6 +1,5 @@
 import { DAY_MS } from '@estruendo/common/durations';
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { neverRespond, refuseWith } from '../support/fakeBackend';
 import {
   answerEveryQuestion,
@@ -49,9 +48,8 @@ test('a wrong answer gets a haptic, an announcement, the solution and the explan
   expect(screen.getByRole('button', { name: 'Zaragoza, respuesta correcta' })).toBeDisabled();
   expect(screen.getByText('Nacieron junto al Ebro.')).toBeVisible();
   expect(adapters.device.playHaptic).toHaveBeenCalledTimes(1);
-  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+  expect(adapters.device.announceText).toHaveBeenLastCalledWith(
     'No es esa. Solución: Zaragoza. Nacieron junto al Ebro.',
-    { queue: true },
   );
 });
 

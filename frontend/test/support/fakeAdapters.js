@@ -61,6 +61,7 @@ const createFakeDevice = () => {
     getNow: () => new Date(),
     getTimeZone: jest.fn(() => process.env.TZ),
     createId: () => `id-${(idCount += 1)}`,
+    announceText: jest.fn(),
     clearCachedFiles: jest.fn(async () => {}),
     playHaptic: jest.fn(),
     setNativeTheme: jest.fn(),
