@@ -39,7 +39,9 @@ module.exports = [
   buildFailureScene('failed'),
   {
     name: 'limit',
-    prepare: signInWithQuestions(...Array(30).fill('Algo lento y pesado')),
+    prepare: chainSteps(signInWithQuestions(...Array(30).fill('Algo lento y pesado')), (app) =>
+      app.allowFailure('generateAiResponse'),
+    ),
     show: askAboutDates,
   },
   {
