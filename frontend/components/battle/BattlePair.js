@@ -13,7 +13,8 @@ import TileTitle, { TILE_PADDING } from '../ui/TileTitle';
 import Touchable from '../ui/Touchable';
 
 const STACKED_POSTER_HEIGHT = 180;
-const VERSUS_TOP_RATIO = 0.3;
+// The VS badge is centred on the artwork above a name of two lines.
+const TEXT_HEIGHT = 100;
 const VERSUS_SIZE = 52;
 
 // Side by side, the posters leave room for the totals below them.
@@ -80,7 +81,7 @@ const BattlePair = ({ battle: { bandA, bandB }, winnerId, onSelect }) => {
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const posterHeight = usePosterHeight();
-  const versusTop = isLargeText ? SPACING.xl : Math.round(posterHeight * VERSUS_TOP_RATIO);
+  const versusTop = isLargeText ? SPACING.xl : (posterHeight - TEXT_HEIGHT - VERSUS_SIZE) / 2;
   return (
     <Row isStackable style={styles.pair}>
       <Contender

@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useAccountId } from '../../hooks/useAccountId';
 import { useAgendaFilters } from '../../hooks/useAgendaFilters';
 import { useEventCountries } from '../../hooks/useEvents';
-import { getGenreOptions, joinDetails } from '../../utils/catalogueText';
+import { getGenreOptions } from '../../utils/catalogueText';
 import { DATE_PERIODS } from '../../utils/datePeriods';
 import LocationFilterChips from '../search/LocationFilterChips';
 import Chip from '../ui/Chip';
@@ -72,7 +72,7 @@ const AgendaFilters = () => {
     <ChipRow isScrollable>
       {isCollapsible && (
         <Chip
-          title={joinDetails(t('filters.title'), filterCount)}
+          title={filterCount > 0 ? `${t('filters.title')} (${filterCount})` : t('filters.title')}
           icon={isCollapsed ? 'chevron-down' : 'chevron-up'}
           isSelected={filterCount > 0}
           aria-expanded={!isCollapsed}
