@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useToast } from '../../hooks/useToast';
-import { useTheme } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
@@ -50,14 +49,13 @@ const ReportSheet = ({ responseId, onClose }) => {
 };
 
 const ReportButton = ({ responseId, label }) => {
-  const { iconScale } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton
         variant="plain"
         icon="flag-outline"
-        iconSize={18 * iconScale}
+        iconSize={18}
         label={label}
         onPress={() => setIsOpen(true)}
       />

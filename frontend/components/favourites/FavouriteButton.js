@@ -14,7 +14,7 @@ const ACTIVE_COLORS = { plain: 'accent', raised: 'accent', overlay: 'onArtworkAc
 const FavouriteButton = ({ targetType, target, variant = 'plain', isInHeader = false }) => {
   const { t } = useTranslation();
   const { iconScale } = useTheme();
-  const iconSize = isInHeader ? ICON_SIZE : ICON_SIZE * iconScale;
+  const size = ICON_SIZE * iconScale + 2 * ICON_MARGIN;
   const { isFavourite, toggleFavourite } = useFavourite(targetType, target);
   const progress = useAnimatedNumber(isFavourite ? 1 : 0, { durationMs: 320 });
   const scale = progress.interpolate({ inputRange: [0, 0.6, 1], outputRange: [1, 1.2, 1] });
@@ -30,12 +30,13 @@ const FavouriteButton = ({ targetType, target, variant = 'plain', isInHeader = f
       <IconButton
         variant={variant}
         icon={isFavourite ? 'heart' : 'heart-outline'}
-        iconSize={iconSize}
+        iconSize={ICON_SIZE}
+        isScalable={!isInHeader}
         color={isFavourite ? ACTIVE_COLORS[variant] : undefined}
         label={t(isFavourite ? 'favourites.remove' : 'favourites.add', { name })}
         aria-selected={isFavourite}
         onPress={toggleFavourite}
-        style={{ width: iconSize + 2 * ICON_MARGIN, height: iconSize + 2 * ICON_MARGIN }}
+        style={!isInHeader && { width: size, height: size }}
       />
     </Animated.View>
   );

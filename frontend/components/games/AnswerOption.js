@@ -10,22 +10,24 @@ import Touchable from '../ui/Touchable';
 /** One option of a question. `mark` is `{ icon, color }` for an option that is highlighted. */
 const AnswerOption = ({ index, text, mark, ...props }) => {
   const styles = useStyles();
-  const { colors, isLargeText } = useTheme();
+  const { colors, iconScale, isLargeText, isExtraLargeText } = useTheme();
+  const markSize = 24 * iconScale;
   return (
     <Touchable
       label={text}
       style={[styles.option, mark && { borderColor: colors[mark.color] }]}
       {...props}
     >
-      <Row isStackable gap={isLargeText ? 'xs' : 'md'}>
+      <Row isStackable={isExtraLargeText} gap={isLargeText ? 'xs' : 'md'}>
         {!isLargeText && (
           <View style={styles.letter}>
             <AppText variant="button">{OPTION_LETTERS[index]}</AppText>
           </View>
         )}
         <RowText title={text} />
-        <View style={styles.mark}>
-          {mark && <Icon name={mark.icon} color={mark.color} size={isLargeText ? 40 : 24} />}
+        {/* The width is reserved so that the text does not wrap again when the mark appears. */}
+        <View style={{ minWidth: markSize }}>
+          {mark && <Icon name={mark.icon} color={mark.color} size={markSize} />}
         </View>
       </Row>
     </Touchable>
@@ -48,8 +50,6 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surfaceRaised,
   },
-  // The width is reserved so that the text does not wrap again when the mark appears.
-  mark: { minWidth: 24 },
 }));
 
 export default AnswerOption;

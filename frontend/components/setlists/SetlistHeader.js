@@ -2,7 +2,7 @@ import { setlistSchema } from '@estruendo/common/schemas/setlist';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { RADII, SPACING } from '../../theme';
+import { RADII, SPACING, useTheme } from '../../theme';
 import { SETLIST_ARTWORK, formatSetlistSummary } from '../../utils/setlists';
 import { createTextValidator } from '../../utils/textValidation';
 import AppText from '../ui/AppText';
@@ -19,6 +19,7 @@ const validateTitle = createTextValidator(setlistSchema.properties.title);
 
 const SetlistHeader = ({ setlist, onRename }) => {
   const { t } = useTranslation();
+  const { iconScale } = useTheme();
   const [isRenaming, setIsRenaming] = useState(false);
   return (
     <Row isStackable gap="lg">
@@ -35,7 +36,7 @@ const SetlistHeader = ({ setlist, onRename }) => {
           <AppText variant={setlist.title.length > MAX_HEADLINE_LENGTH ? 'section' : 'headline'}>
             {setlist.title}
           </AppText>
-          <Icon name="create-outline" size={20} color="textSecondary" />
+          <Icon name="create-outline" size={20 * iconScale} color="textSecondary" />
         </Touchable>
         <AppText variant="caption" color="textSecondary">
           {formatSetlistSummary(setlist)}

@@ -22,6 +22,7 @@ const SongCountField = ({ value, error, onChange }) => {
     >
       <FieldFrame hasError={Boolean(error)} style={styles.frame}>
         <IconButton
+          isScalable
           icon="remove"
           label={t('setlistGenerator.decrease')}
           isDisabled={songCount <= MIN_SONG_COUNT}
@@ -36,6 +37,7 @@ const SongCountField = ({ value, error, onChange }) => {
           style={styles.input}
         />
         <IconButton
+          isScalable
           icon="add"
           label={t('setlistGenerator.increase')}
           isDisabled={songCount >= MAX_SONG_COUNT}

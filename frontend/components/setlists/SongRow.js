@@ -13,7 +13,7 @@ import Touchable from '../ui/Touchable';
 const SongRow = ({ title, position, isActive, onPress, onDragStart, onDragEnd }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { iconScale, isLargeText } = useTheme();
   const { device } = useAdapters();
 
   const startDrag = () => {
@@ -36,7 +36,9 @@ const SongRow = ({ title, position, isActive, onPress, onDragStart, onDragEnd })
             <Column isFlexible>
               <AppText variant="title">{title}</AppText>
             </Column>
-            {!isLargeText && <Icon name="ellipsis-horizontal" size={20} color="textSecondary" />}
+            <View style={isLargeText && styles.cornerMenu}>
+              <Icon name="ellipsis-horizontal" size={20 * iconScale} color="textSecondary" />
+            </View>
           </Row>
         </Touchable>
         <IconButton
@@ -72,6 +74,11 @@ const useStyles = createUseStyles((colors) => ({
     paddingVertical: SPACING.sm,
   },
   position: { flexShrink: 0, minWidth: 32, textAlign: 'center' },
+  cornerMenu: {
+    position: 'absolute',
+    top: SPACING.md,
+    right: MIN_HEIGHTS.touchTarget + SPACING.md,
+  },
   cornerHandle: { position: 'absolute', top: SPACING.md, right: SPACING.xs },
 }));
 

@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { SCREEN_PADDING, SPACING, useTheme } from '../../theme';
+import { SPACING } from '../../theme';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import { OUTCOME_MARKS } from './outcomeMarks';
 
 const AnswerFeedback = ({ question, outcome, onLayout }) => {
   const { t } = useTranslation();
-  const { isExtraLargeText } = useTheme();
   const { options, correctIndex, explanation } = question;
   const title = t(`trivia.outcomes.${outcome}`);
   const solution = outcome !== 'correct' && t('trivia.solution', { option: options[correctIndex] });
   useAnnouncement([title, solution, explanation].filter(Boolean).join('. '));
   return (
-    <Card style={[styles.card, isExtraLargeText && styles.fullWidth]} onLayout={onLayout}>
+    <Card style={styles.card} onLayout={onLayout}>
       <AppText variant="section" color={OUTCOME_MARKS[outcome].color}>
         {title}
       </AppText>
@@ -26,7 +25,6 @@ const AnswerFeedback = ({ question, outcome, onLayout }) => {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, marginTop: 'auto', marginBottom: -SPACING.lg },
-  fullWidth: { marginHorizontal: -SCREEN_PADDING, paddingHorizontal: SCREEN_PADDING },
 });
 
 export default AnswerFeedback;

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCountdown } from '../../hooks/useCountdown';
-import { MIN_HEIGHTS, RADII, SPACING, createUseStyles } from '../../theme';
+import { MIN_HEIGHTS, RADII, SPACING, createUseStyles, useTheme } from '../../theme';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
@@ -12,6 +12,7 @@ const WARNING_SECOND_COUNT = 5;
 const TriviaTimer = ({ deadlineMs, onExpire }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { iconScale } = useTheme();
   const secondCount = useCountdown(deadlineMs);
   const label = t('trivia.remainingTime', { count: secondCount });
   const color = secondCount <= WARNING_SECOND_COUNT ? 'danger' : 'textPrimary';
@@ -26,7 +27,7 @@ const TriviaTimer = ({ deadlineMs, onExpire }) => {
 
   return (
     <Row accessible role="timer" aria-label={label} gap="xs" style={styles.timer}>
-      <Icon name="timer-outline" size={18} color={color} />
+      <Icon name="timer-outline" size={18 * iconScale} color={color} />
       <AppText variant="label" color={color} style={styles.count}>
         {secondCount} s
       </AppText>

@@ -1,4 +1,4 @@
-import { RADII, createUseStyles } from '../../theme';
+import { RADII, createUseStyles, useTheme } from '../../theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -9,23 +9,28 @@ const ICON_COLORS = {
   overlay: 'onArtwork',
 };
 
-/** `label` starts with a verb and is unique on its screen. Use `overlay` over artwork. */
+/**
+ * `label` starts with a verb and is unique on its screen. Use `overlay` over artwork. With
+ * `isScalable`, the icon grows with the text around it.
+ */
 const IconButton = ({
   icon,
   variant = 'raised',
   color = ICON_COLORS[variant],
-  iconSize,
+  iconSize = 22,
+  isScalable = variant === 'plain',
   style,
   children,
   ...props
 }) => {
   const styles = useStyles();
+  const { iconScale } = useTheme();
   return (
     <Touchable
       style={[styles.button, styles[variant], props.isDisabled && styles.disabled, style]}
       {...props}
     >
-      <Icon name={icon} color={color} size={iconSize} />
+      <Icon name={icon} color={color} size={isScalable ? iconSize * iconScale : iconSize} />
       {children}
     </Touchable>
   );

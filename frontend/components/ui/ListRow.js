@@ -20,6 +20,9 @@ const ListRow = ({
   ...props
 }) => {
   const { isLargeText, isExtraLargeText } = useTheme();
+  const hasChevron = trailing === undefined;
+  // Without room for the chevron, the colour shows that the row can be tapped.
+  const titleColor = color ?? (hasChevron && isExtraLargeText ? 'accent' : undefined);
   return (
     <Touchable
       label={[title, detail].filter(Boolean).join(', ')}
@@ -27,9 +30,9 @@ const ListRow = ({
       {...props}
     >
       {!isLargeText && (icon ? <Icon name={icon} color={color} /> : leading)}
-      <RowText title={title} detail={detail} color={color} />
+      <RowText title={title} detail={detail} color={titleColor} />
       {trailing}
-      {trailing === undefined && !isExtraLargeText && (
+      {hasChevron && !isExtraLargeText && (
         <Icon name="chevron-forward" size={20} color="textSecondary" />
       )}
     </Touchable>

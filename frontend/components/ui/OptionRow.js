@@ -4,7 +4,7 @@ import ListRow from './ListRow';
 
 /** A ListRow with a check mark. Its role is `radio`, or `checkbox` where several can be chosen. */
 const OptionRow = ({ isSelected, role = 'radio', ...props }) => {
-  const { isExtraLargeText } = useTheme();
+  const { iconScale, isExtraLargeText } = useTheme();
   return (
     <ListRow
       role={role}
@@ -14,7 +14,7 @@ const OptionRow = ({ isSelected, role = 'radio', ...props }) => {
       trailing={
         <Icon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={isExtraLargeText ? 44 : 24}
+          size={isExtraLargeText ? 44 : 24 * iconScale}
           color={isSelected ? 'accent' : 'textSecondary'}
         />
       }

@@ -9,7 +9,7 @@ import Touchable from './Touchable';
 /** A field that shows `valueText` and opens a picker. */
 const PickerField = ({ label, valueText, icon = 'chevron-down', error, hint, onPress }) => {
   const { t } = useTranslation();
-  const { isExtraLargeText } = useTheme();
+  const { iconScale, isExtraLargeText } = useTheme();
   const text = valueText || t('actions.choose');
   return (
     <Field label={label} error={error} hint={hint}>
@@ -18,7 +18,7 @@ const PickerField = ({ label, valueText, icon = 'chevron-down', error, hint, onP
           <AppText color={valueText ? 'textPrimary' : 'textSecondary'} style={styles.value}>
             {text}
           </AppText>
-          {!isExtraLargeText && <Icon name={icon} size={18} />}
+          {!isExtraLargeText && <Icon name={icon} size={18 * iconScale} />}
         </FieldFrame>
       </Touchable>
     </Field>

@@ -9,10 +9,10 @@ import Row from './Row';
 const SearchField = ({ label, value, onChangeText, ...props }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText, isExtraLargeText } = useTheme();
+  const { iconScale, isLargeText, isExtraLargeText } = useTheme();
   return (
     <Row gap="sm" style={styles.field}>
-      {!isExtraLargeText && <Icon name="search" color="textSecondary" />}
+      {!isExtraLargeText && <Icon name="search" size={22 * iconScale} color="textSecondary" />}
       <AppTextInput
         role="searchbox"
         label={label}
