@@ -1,9 +1,20 @@
 const NO_BREAK_SPACE = '\u00a0';
 const ZERO_WIDTH_SPACE = '\u200b';
+const DETAIL_SEPARATOR = ' · ';
 
-/** Keeps the dots of a detail line from starting a line; `isStacked` gives each detail its own. */
-export const wrapDetails = (text, isStacked) =>
-  text.replaceAll(' · ', isStacked ? '\n' : `${NO_BREAK_SPACE}· `);
+// A detail of this length fits on one line at any text size that does not stack details.
+const MAX_UNBROKEN_DETAIL_LENGTH = 12;
+
+const bindWords = (detail) =>
+  detail.length <= MAX_UNBROKEN_DETAIL_LENGTH ? detail.replaceAll(' ', NO_BREAK_SPACE) : detail;
+
+/** Makes a line of details break after a dot, not inside a date. `isStacked` gives each a line. */
+export const wrapDetails = (text, isStacked) => {
+  const details = text.split(DETAIL_SEPARATOR);
+  return isStacked || details.length === 1
+    ? details.join('\n')
+    : details.map(bindWords).join(`${NO_BREAK_SPACE}· `);
+};
 
 /** Lets an address that is longer than a line break before its @ and its dots. */
 export const wrapEmail = (email) => email.replace(/[@.]/g, `${ZERO_WIDTH_SPACE}$&`);

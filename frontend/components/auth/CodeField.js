@@ -1,11 +1,12 @@
 import { SIGN_IN_CODE_LENGTH } from '@estruendo/common/schemas/signIn';
-import { useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createUseStyles } from '../../theme';
 import { parseSignInCode } from '../../utils/signIn';
 import AppText from '../ui/AppText';
 import AppTextInput from '../ui/AppTextInput';
+import { AutoScrollContext } from '../ui/AutoScrollView';
 import Field, { FieldFrame } from '../ui/Field';
 import Row from '../ui/Row';
 
@@ -13,8 +14,16 @@ import Row from '../ui/Row';
 const CodeField = ({ value, error, onChange }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const autoScroll = use(AutoScrollContext);
+  const viewRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const label = t('signIn.code.label', { digitCount: SIGN_IN_CODE_LENGTH });
+
+  useEffect(() => {
+    if (error) {
+      autoScroll.scrollToField(viewRef);
+    }
+  }, [autoScroll, error]);
 
   const renderBox = (_, index) => {
     const isActive = isFocused && index === value.length;
@@ -31,7 +40,7 @@ const CodeField = ({ value, error, onChange }) => {
   };
 
   return (
-    <Field label={label} error={error}>
+    <Field ref={viewRef} label={label} error={error}>
       <View>
         <Row aria-hidden gap="sm">
           {Array.from({ length: SIGN_IN_CODE_LENGTH }, renderBox)}

@@ -3,7 +3,7 @@ import ChipRow from './ChipRow';
 import Field from './Field';
 
 /** Picks among `options`, each `{ value, title }`: several if `value` is an array, else one. */
-const ChipsField = ({ label, error, hint, options, value, onChange }) => {
+const ChipsField = ({ options, value, onChange, ...fieldProps }) => {
   const isMultiple = Array.isArray(value);
   const isSelected = (option) =>
     isMultiple ? value.includes(option.value) : value === option.value;
@@ -19,7 +19,7 @@ const ChipsField = ({ label, error, hint, options, value, onChange }) => {
   };
 
   return (
-    <Field label={label} error={error} hint={hint}>
+    <Field {...fieldProps}>
       <ChipRow>
         {options.map((option) => (
           <Chip

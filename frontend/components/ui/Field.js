@@ -3,15 +3,20 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_HEIGHTS, RADII, SPACING, createUseStyles } from '../../theme';
 import AppText from './AppText';
 
-/** A form control's `label` above it, and its `error` or `hint` below. */
-const Field = ({ label, error, hint, children }) => {
+/** A form control's `label` and `instruction` above it, and its `error` or `hint` below. */
+const Field = ({ ref, label, instruction, error, hint, children }) => {
   const styles = useStyles();
   useAnnouncement(error && `${label}: ${error}`);
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       <AppText variant="label" color="textSecondary">
         {label}
       </AppText>
+      {Boolean(instruction) && (
+        <AppText variant="caption" color="textSecondary">
+          {instruction}
+        </AppText>
+      )}
       {children}
       {Boolean(error || hint) && (
         <AppText

@@ -31,7 +31,7 @@ const BandFields = ({ form: { control } }) => {
         name="genres"
         component={ChipsField}
         label={t('editor.fields.genres')}
-        hint={t('editor.hints.genres', { limit: MAX_BAND_GENRE_COUNT })}
+        instruction={t('editor.hints.genres', { limit: MAX_BAND_GENRE_COUNT })}
         options={genreOptions}
       />
       <Section title={t('editor.labels.optionalSection')} />

@@ -64,6 +64,7 @@ const EventTimeFields = ({ form }) => {
       {(hasEnd || !isEndVisible) && (
         <Button
           variant="text"
+          align="left"
           isCompact
           icon={hasEnd ? 'close' : 'add'}
           title={t(hasEnd ? 'editor.labels.removeEnd' : 'editor.labels.addEnd')}
