@@ -6,6 +6,9 @@ export const RADII = { badge: 6, image: 12, field: 12, card: 16, sheet: 24, pill
 
 export const MIN_HEIGHTS = { button: 52, field: 48, chip: 36, touchTarget: 44 };
 
+// The height of a row's image when it is above large text.
+export const STACKED_IMAGE_HEIGHT = 110;
+
 // From this font scale, rows stack, grids have one column and chips wrap.
 export const LARGE_TEXT_FONT_SCALE = 1.5;
 

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePushScreen } from '../../hooks/usePushScreen';
-import { RADII, SPACING, useTheme } from '../../theme';
+import { RADII, SPACING, STACKED_IMAGE_HEIGHT, useTheme } from '../../theme';
 import { formatLineup, formatShortEventDate } from '../../utils/eventText';
 import FavouriteButton from '../favourites/FavouriteButton';
 import AppText from '../ui/AppText';
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   },
   stackedSummary: { flexDirection: 'column', alignItems: 'stretch', paddingBottom: SPACING.xl },
   image: { width: 80, height: 80, borderRadius: RADII.image },
-  wideImage: { height: 110, borderRadius: RADII.image },
+  wideImage: { height: STACKED_IMAGE_HEIGHT, borderRadius: RADII.image },
   dateLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -15,6 +15,8 @@ import ScrollContent from './ScrollContent';
 const HERO_HEIGHT_RATIO = 0.44;
 const FADE_HEIGHT = 120;
 
+export const useHeroHeight = () => Math.round(useWindowDimensions().height * HERO_HEIGHT_RATIO);
+
 /**
  * A detail screen that opens with edge-to-edge artwork. `heroContent` lies on the artwork, and
  * `actions` (overlay IconButtons) float beside the back button.
@@ -22,7 +24,7 @@ const FADE_HEIGHT = 120;
 const HeroScreen = ({ image, heroContent, actions, isClose, children, ...scrollProps }) => {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const { height } = useWindowDimensions();
+  const heroHeight = useHeroHeight();
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -32,7 +34,7 @@ const HeroScreen = ({ image, heroContent, actions, isClose, children, ...scrollP
   const hero = (
     <Poster
       image={image}
-      minHeight={Math.round(height * HERO_HEIGHT_RATIO)}
+      minHeight={heroHeight}
       fadeHeight={FADE_HEIGHT}
       footColor={isDark ? colors.background : undefined}
       style={[styles.hero, !isDark && styles.lightHero, { paddingTop: top + HEADER_BAR_HEIGHT }]}

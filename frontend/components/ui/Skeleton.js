@@ -2,11 +2,12 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 import { useAdapters } from '../../hooks/useServices';
-import { RADII, SPACING, createUseStyles, useTheme } from '../../theme';
+import { RADII, SPACING, STACKED_IMAGE_HEIGHT, createUseStyles, useTheme } from '../../theme';
 import Column from './Column';
 import Row from './Row';
 
 const PULSE_MS = 800;
+const MIN_STACKED_IMAGE_SIZE = 72;
 const LINE_WIDTHS = ['38%', '96%', '70%', '84%'];
 
 /** Wraps SkeletonBlocks in the shape of the content that is loading. */
@@ -43,40 +44,53 @@ const Skeleton = ({ style, children }) => {
   );
 };
 
-export const SkeletonBlock = ({ width, height, radius = RADII.card }) => {
+export const SkeletonBlock = ({ width, height, radius = RADII.card, style }) => {
   const styles = useStyles();
-  return <View style={[styles.block, { width, height, borderRadius: radius }]} />;
+  return <View style={[styles.block, { width, height, borderRadius: radius }, style]} />;
 };
 
-export const SkeletonLines = ({ lineCount }) =>
-  LINE_WIDTHS.slice(0, lineCount).map((width) => (
-    <SkeletonBlock key={width} width={width} height={13} />
+export const SkeletonLines = ({ lineCount }) => {
+  const { fontScale } = useTheme();
+  return LINE_WIDTHS.slice(0, lineCount).map((width) => (
+    <SkeletonBlock key={width} width={width} height={13 * fontScale} />
   ));
+};
 
-/** `rowCount` rows of an image and lines of text. */
-export const SkeletonRows = ({
-  rowCount,
-  imageSize = 80,
-  lineCount = 3,
-  isRound = false,
-  isImageLast = false,
-}) =>
-  Array.from({ length: rowCount }, (_, index) => (
-    <Row key={index} style={isImageLast && { flexDirection: 'row-reverse' }}>
+const SkeletonRow = ({ imageSize = 80, lineCount = 3, isRound = false, isImageLast = false }) => {
+  const { isLargeText } = useTheme();
+  const lines = <SkeletonLines lineCount={lineCount} />;
+  // As in the real rows, a large image moves above large text and a small one gives way to it.
+  if (isLargeText) {
+    return (
+      <Column gap="md">
+        {imageSize >= MIN_STACKED_IMAGE_SIZE && !isRound && (
+          <SkeletonBlock height={STACKED_IMAGE_HEIGHT} radius={RADII.image} />
+        )}
+        {lines}
+      </Column>
+    );
+  }
+  return (
+    <Row style={isImageLast && { flexDirection: 'row-reverse' }}>
       <SkeletonBlock
         width={imageSize}
         height={imageSize}
         radius={isRound ? imageSize / 2 : RADII.image}
       />
       <Column isFlexible gap="sm">
-        <SkeletonLines lineCount={lineCount} />
+        {lines}
       </Column>
     </Row>
-  ));
+  );
+};
+
+/** `rowCount` rows of an image and lines of text. */
+export const SkeletonRows = ({ rowCount, ...rowProps }) =>
+  Array.from({ length: rowCount }, (_, index) => <SkeletonRow key={index} {...rowProps} />);
 
 const useStyles = createUseStyles((colors) => ({
   skeleton: { gap: SPACING.lg, paddingTop: SPACING.xs },
-  block: { backgroundColor: colors.surfaceRaised },
+  block: { backgroundColor: colors.skeleton },
 }));
 
 export default Skeleton;

@@ -5,8 +5,8 @@ import NewsSection from '../../components/news/NewsSection';
 import Chip from '../../components/ui/Chip';
 import ChipRow from '../../components/ui/ChipRow';
 import Column from '../../components/ui/Column';
-import DetailStateScreen from '../../components/ui/DetailStateScreen';
 import HeroScreen from '../../components/ui/HeroScreen';
+import HeroStateScreen from '../../components/ui/HeroStateScreen';
 import IconButton from '../../components/ui/IconButton';
 import PosterText from '../../components/ui/PosterText';
 import { hasContent } from '../../components/ui/QueryState';
@@ -22,7 +22,7 @@ const BandDetailScreen = ({ route }) => {
   const shareCard = useShareCard();
   const query = useBand(route.params.id);
   if (!hasContent(query)) {
-    return <DetailStateScreen query={query} />;
+    return <HeroStateScreen query={query} />;
   }
 
   const { events, releases, videos, news, ...band } = query.data;

@@ -4,8 +4,8 @@ import LineupSection from '../../components/events/LineupSection';
 import FavouriteButton from '../../components/favourites/FavouriteButton';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
-import DetailStateScreen from '../../components/ui/DetailStateScreen';
 import HeroScreen from '../../components/ui/HeroScreen';
+import HeroStateScreen from '../../components/ui/HeroStateScreen';
 import IconButton from '../../components/ui/IconButton';
 import PosterText from '../../components/ui/PosterText';
 import { hasContent } from '../../components/ui/QueryState';
@@ -25,7 +25,7 @@ const EventDetailScreen = ({ route }) => {
   const { openLink } = useExternalActions();
   const query = useEvent(route.params.id);
   if (!hasContent(query)) {
-    return <DetailStateScreen query={query} />;
+    return <HeroStateScreen query={query} />;
   }
 
   const event = query.data;

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import EventActions from '../../components/editor/EventActions';
 import Button from '../../components/ui/Button';
 import ConnectionNotice from '../../components/ui/ConnectionNotice';
-import DetailStateScreen from '../../components/ui/DetailStateScreen';
 import HeroScreen from '../../components/ui/HeroScreen';
+import HeroStateScreen from '../../components/ui/HeroStateScreen';
 import IconButton from '../../components/ui/IconButton';
 import PosterText from '../../components/ui/PosterText';
 import { hasContent } from '../../components/ui/QueryState';
@@ -15,7 +15,7 @@ const EditorEventScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const query = useEditorEvent(route.params.id, route.params.event);
   if (!hasContent(query)) {
-    return <DetailStateScreen query={query} />;
+    return <HeroStateScreen query={query} />;
   }
 
   const event = query.data;

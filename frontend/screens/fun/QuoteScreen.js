@@ -11,7 +11,8 @@ import { useQuote } from '../../hooks/useQuote';
 import { MIN_HEIGHTS, RADII } from '../../theme';
 
 const QuoteSkeleton = () => (
-  <Skeleton style={styles.skeleton}>
+  <Skeleton style={styles.fill}>
+    <SkeletonBlock style={styles.fill} />
     <SkeletonBlock width="45%" height={13} />
     {['96%', '84%', '60%'].map((width) => (
       <SkeletonBlock key={width} width={width} height={32} />
@@ -54,7 +55,7 @@ const QuoteScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  skeleton: { flexGrow: 1, justifyContent: 'flex-end' },
+  fill: { flexGrow: 1 },
 });
 
 export default QuoteScreen;

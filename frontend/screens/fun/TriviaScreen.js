@@ -5,7 +5,7 @@ import GameStateScreen from '../../components/games/GameStateScreen';
 import TriviaIntro from '../../components/trivia/TriviaIntro';
 import TriviaRound from '../../components/trivia/TriviaRound';
 import Button from '../../components/ui/Button';
-import DetailStateScreen from '../../components/ui/DetailStateScreen';
+import HeroStateScreen from '../../components/ui/HeroStateScreen';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePreference } from '../../hooks/usePreference';
 import { useTriviaQuestions } from '../../hooks/useTrivia';
@@ -90,7 +90,7 @@ const TriviaScreen = ({ navigation, route }) => {
       />
     );
   }
-  return <DetailStateScreen query={query} title={gameTitle} />;
+  return <HeroStateScreen query={query} title={gameTitle} />;
 };
 
 export default TriviaScreen;

@@ -2,32 +2,29 @@ import { useTranslation } from 'react-i18next';
 import ArticleBody from '../../components/news/ArticleBody';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
-import DetailStateScreen from '../../components/ui/DetailStateScreen';
 import HeroScreen from '../../components/ui/HeroScreen';
+import HeroStateScreen from '../../components/ui/HeroStateScreen';
 import IconButton from '../../components/ui/IconButton';
 import OfflineBanner from '../../components/ui/OfflineBanner';
 import PosterText from '../../components/ui/PosterText';
 import { hasContent } from '../../components/ui/QueryState';
-import Skeleton, { SkeletonBlock, SkeletonLines } from '../../components/ui/Skeleton';
+import { SkeletonLines } from '../../components/ui/Skeleton';
 import { useExternalActions } from '../../hooks/useExternalActions';
 import { useNewsItem } from '../../hooks/useNews';
 import { getMainCategory, joinDetails } from '../../utils/catalogueText';
 import { formatInstant } from '../../utils/dates';
-
-const ArticleSkeleton = () => (
-  <Skeleton>
-    <SkeletonBlock height={280} />
-    <SkeletonLines lineCount={4} />
-    <SkeletonLines lineCount={4} />
-  </Skeleton>
-);
 
 const NewsDetailScreen = ({ route }) => {
   const { t } = useTranslation();
   const { openLink, shareText } = useExternalActions();
   const query = useNewsItem(route.params.id);
   if (!hasContent(query)) {
-    return <DetailStateScreen query={query} skeleton={<ArticleSkeleton />} />;
+    return (
+      <HeroStateScreen query={query}>
+        <SkeletonLines lineCount={4} />
+        <SkeletonLines lineCount={4} />
+      </HeroStateScreen>
+    );
   }
 
   const { id, title, link, imageUrl, categories, publishedAt, readingMinutes, bodyHtml } =

@@ -24,7 +24,7 @@ const VideosSkeleton = () => (
     <Grid>
       {Array.from({ length: 6 }, (_, index) => (
         <Column key={index} gap="sm">
-          <SkeletonBlock height={96} />
+          <SkeletonBlock style={styles.thumbnail} />
           <SkeletonLines lineCount={2} />
         </Column>
       ))}
@@ -104,6 +104,7 @@ const VideosScreen = () => {
 };
 
 const styles = StyleSheet.create({
+  thumbnail: { aspectRatio: 16 / 9 },
   row: { justifyContent: 'space-between' },
   card: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   fullWidth: { paddingBottom: SPACING.lg },
