@@ -49,7 +49,7 @@ const EventRow = ({ event, action, onPress }) => {
           <AppText variant="title" maxLineCount={2}>
             {event.name}
           </AppText>
-          <AppText variant="caption" color="textSecondary" maxLineCount={1}>
+          <AppText variant="caption" color="textSecondary" maxLineCount={2}>
             {lineup}
           </AppText>
           <AppText variant="caption" color="textSecondary" maxLineCount={1}>

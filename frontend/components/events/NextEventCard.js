@@ -1,3 +1,4 @@
+import { getEventDates } from '@estruendo/common/events';
 import { useTranslation } from 'react-i18next';
 import { useNextFavouriteEvent } from '../../hooks/useEvents';
 import { useToday } from '../../hooks/useNow';
@@ -17,8 +18,9 @@ const NextEventCard = () => {
     return null;
   }
 
+  const hasStarted = getEventDates(event).firstDate < today;
   const overline = joinDetails(
-    t(`agenda.nextEvent.${event.kind}`),
+    t(`agenda.${hasStarted ? 'currentEvent' : 'nextEvent'}.${event.kind}`),
     formatEventProximity(event, today),
   );
   const detail = joinDetails(`${event.venue}, ${event.city}`, formatShortEventDate(event));

@@ -19,9 +19,9 @@ export const useHeroHeight = () => Math.round(useWindowDimensions().height * HER
 
 /**
  * A detail screen that opens with edge-to-edge artwork. `heroContent` lies on the artwork, and
- * `actions` (overlay IconButtons) float beside the back button.
+ * the IconButtons of `renderActions(variant)` float beside the back button.
  */
-const HeroScreen = ({ image, heroContent, actions, isClose, children, ...scrollProps }) => {
+const HeroScreen = ({ image, heroContent, renderActions, isClose, children, ...scrollProps }) => {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const heroHeight = useHeroHeight();
@@ -30,6 +30,7 @@ const HeroScreen = ({ image, heroContent, actions, isClose, children, ...scrollP
   const [isScrolled, setIsScrolled] = useState(false);
   const barOpacity = useAnimatedNumber(isScrolled ? 1 : 0);
   const isDark = scheme === 'dark';
+  const buttonVariant = isScrolled ? 'raised' : 'overlay';
 
   const hero = (
     <Poster
@@ -53,8 +54,8 @@ const HeroScreen = ({ image, heroContent, actions, isClose, children, ...scrollP
         />
         <Animated.View style={[styles.headerLayer, styles.headerFill, { opacity: barOpacity }]} />
         <HeaderBar>
-          <BackButton variant="overlay" isClose={isClose} />
-          <View style={styles.actions}>{actions}</View>
+          <BackButton variant={buttonVariant} isClose={isClose} />
+          <View style={styles.actions}>{renderActions?.(buttonVariant)}</View>
         </HeaderBar>
       </View>
       <ScrollContent

@@ -42,14 +42,14 @@ const BandDetailScreen = ({ route }) => {
     <HeroScreen
       image={image}
       heroContent={<PosterText isHeading title={band.name} titleVariant="poster" detail={origin} />}
-      actions={
+      renderActions={(variant) => (
         <IconButton
-          variant="overlay"
+          variant={variant}
           icon="share-outline"
           label={t('bands.share')}
           onPress={shareBand}
         />
-      }
+      )}
     >
       <Column gap="sm">
         <RefreshNotice query={query} />

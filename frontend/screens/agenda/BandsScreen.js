@@ -21,6 +21,7 @@ import { compareCountries, formatCountry } from '../../utils/catalogueText';
 const SUGGESTED_COUNTRY_COUNT = 4;
 
 const GroupedBandRow = ({ band, previousBand }) => {
+  const { isLargeText } = useTheme();
   const startsCountry = band.country !== previousBand?.country;
   const startsCity =
     startsCountry || normalizeSearchText(band.city) !== normalizeSearchText(previousBand.city);
@@ -32,7 +33,12 @@ const GroupedBandRow = ({ band, previousBand }) => {
         </AppText>
       )}
       {startsCity && (
-        <AppText variant="overline" color="accent" role="heading" style={styles.city}>
+        <AppText
+          variant="overline"
+          color="accent"
+          role="heading"
+          style={[styles.city, isLargeText && styles.largeCity]}
+        >
           {band.city}
         </AppText>
       )}
@@ -59,8 +65,13 @@ const BandsScreen = () => {
       <StateView
         artwork="amplifier-violet"
         title={t('states.noMatchTitle')}
-        message={t('bands.noMatchMessage')}
-        action={{ title: t('filters.clearAll'), onPress: clearFilters }}
+        message={t(location.country ? 'bands.noMatchMessage' : 'search.noMatchMessage', {
+          searchText,
+        })}
+        action={{
+          title: t(location.country ? 'filters.clearAll' : 'bands.showAll'),
+          onPress: clearFilters,
+        }}
       />
     ) : (
       <StateView
@@ -118,6 +129,7 @@ const BandsScreen = () => {
 const styles = StyleSheet.create({
   country: { paddingTop: SPACING.xl },
   city: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  largeCity: { paddingTop: SPACING.xl, marginBottom: -SPACING.lg },
 });
 
 export default BandsScreen;

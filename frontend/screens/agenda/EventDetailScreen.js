@@ -14,12 +14,14 @@ import { useEvent } from '../../hooks/useEvents';
 import { useExternalActions } from '../../hooks/useExternalActions';
 import { useToday } from '../../hooks/useNow';
 import { useShareCard } from '../../hooks/useShareCard';
+import { useTheme } from '../../theme';
 import { joinDetails } from '../../utils/catalogueText';
 import { buildEventShare, hasTicketLink } from '../../utils/eventShare';
 import { formatEventProximity } from '../../utils/eventText';
 
 const EventDetailScreen = ({ route }) => {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const today = useToday();
   const shareCard = useShareCard();
   const { openLink } = useExternalActions();
@@ -35,6 +37,15 @@ const EventDetailScreen = ({ route }) => {
     event.status === 'scheduled'
       ? formatEventProximity(event, today)
       : t(`events.badges.${event.status}`),
+    event.status === 'scheduled' && event.isSoldOut && t('events.badges.soldOut'),
+  );
+  const ticketButton = hasTicketLink(event) && (
+    <Button
+      variant={isOnSale ? 'primary' : 'outline'}
+      icon="ticket-outline"
+      title={t(isOnSale ? 'events.buyTickets' : 'events.viewTickets')}
+      onPress={() => openLink(event.ticketUrl)}
+    />
   );
 
   return (
@@ -43,30 +54,23 @@ const EventDetailScreen = ({ route }) => {
       heroContent={
         <PosterText isHeading overline={overline} title={event.name} titleVariant="display" />
       }
-      actions={
+      renderActions={(variant) => (
         <>
           <IconButton
-            variant="overlay"
+            variant={variant}
             icon="share-outline"
             label={t('events.share')}
             onPress={() => shareCard(buildEventShare(event))}
           />
-          <FavouriteButton isInHeader variant="overlay" targetType="event" target={event} />
+          <FavouriteButton isInHeader variant={variant} targetType="event" target={event} />
         </>
-      }
-      footer={
-        hasTicketLink(event) && (
-          <Button
-            variant={isOnSale ? 'primary' : 'outline'}
-            icon="ticket-outline"
-            title={t(isOnSale ? 'events.buyTickets' : 'events.viewTickets')}
-            onPress={() => openLink(event.ticketUrl)}
-          />
-        )
-      }
+      )}
+      footer={!isLargeText && ticketButton}
     >
       <RefreshNotice query={query} />
       <EventFacts event={event} />
+      {/* Large text unpins a footer, which would come after the whole lineup. */}
+      {isLargeText && ticketButton}
       {Boolean(event.description) && <AppText selectable>{event.description}</AppText>}
       {event.bands.length > 0 && <LineupSection bands={event.bands} />}
     </HeroScreen>

@@ -33,14 +33,14 @@ const EditorEventScreen = ({ navigation, route }) => {
           detail={detail}
         />
       }
-      actions={
+      renderActions={(variant) => (
         <IconButton
-          variant="overlay"
+          variant={variant}
           icon="eye-outline"
           label={t('editor.viewAsFan')}
           onPress={() => navigation.navigate('EventDetail', { id: event.id })}
         />
-      }
+      )}
       footer={
         <Button
           icon="create-outline"

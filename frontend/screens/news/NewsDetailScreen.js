@@ -40,14 +40,14 @@ const NewsDetailScreen = ({ route }) => {
           titleVariant="display"
         />
       }
-      actions={
+      renderActions={(variant) => (
         <IconButton
-          variant="overlay"
+          variant={variant}
           icon="share-outline"
           label={t('news.share')}
           onPress={() => shareText([title, link].filter(Boolean).join('\n'))}
         />
-      }
+      )}
       footer={
         link && (
           <Button
