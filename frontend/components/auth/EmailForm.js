@@ -53,7 +53,7 @@ const EmailForm = ({ ref }) => {
       />
       {wasRateLimited && (
         <Button
-          variant="subtle"
+          variant={isBlocked ? 'primary' : 'subtle'}
           title={t('signIn.enterExistingCode')}
           onPress={() => openCodeScreen(codeRequest.variables, codeRequest.resendAtMs)}
         />

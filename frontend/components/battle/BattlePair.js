@@ -116,7 +116,7 @@ const useStyles = createUseStyles((colors) => ({
     position: 'absolute',
     inset: 0,
     borderWidth: 3,
-    borderColor: colors.accent,
+    borderColor: colors.onArtworkAccent,
     borderRadius: RADII.card,
   },
   versus: {

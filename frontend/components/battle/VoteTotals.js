@@ -40,7 +40,9 @@ const VoteTotals = ({ battle, totals, winnerId }) => {
     isSelected: band.id === winnerId,
   });
   const sides = [buildSide(battle.bandA, percentageA), buildSide(battle.bandB, percentageB)];
-  const [colorA, colorB] = sides.map(({ isSelected }) => (isSelected ? 'accent' : 'outline'));
+  const [colorA, colorB] = winnerId
+    ? sides.map(({ isSelected }) => (isSelected ? 'accent' : 'outline'))
+    : ['textPrimary', 'outline'];
   const caption = t('battle.voteCount', { count: voteCount });
   const label = [...sides.map(({ name, text }) => `${name}: ${text}`), caption].join('. ');
   useAnnouncement(label);

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOpenNotification } from '../../hooks/useNotifications';
 import { useToast } from '../../hooks/useToast';
 import { RADII, SPACING, createUseStyles, useTheme } from '../../theme';
@@ -31,6 +32,7 @@ const NotificationRow = ({ notification, now }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText, isExtraLargeText } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   const { showInfo } = useToast();
   const openNotification = useOpenNotification();
   const { id, kind, isRead, eventId, imageUrl, createdAt } = notification;
@@ -70,7 +72,7 @@ const NotificationRow = ({ notification, now }) => {
         </View>
       </View>
       <Column isFlexible style={styles.text}>
-        <View style={styles.heading}>
+        <View style={!isNarrowScreen && styles.heading}>
           <AppText variant="overline" color={color} style={styles.label}>
             {label}
           </AppText>

@@ -11,7 +11,7 @@ const NotificationSettings = () => {
   const navigation = useNavigation();
   const isMember = useAccountId() !== null;
   return (
-    <SettingsGroup title={t('inbox.title')} footer={isMember && <PermissionCard />}>
+    <SettingsGroup title={t('inbox.title')} header={isMember && <PermissionCard />}>
       {isMember ? (
         <NotificationToggles />
       ) : (

@@ -20,7 +20,7 @@ import Section from '../ui/Section';
 import Skeleton, { SkeletonRows } from '../ui/Skeleton';
 
 const PREVIEW_COUNT = 3;
-const IMAGE_SIZE = 52;
+const IMAGE_SIZE = 56;
 
 const ResultRow = ({ result }) => {
   const { t } = useTranslation();

@@ -38,6 +38,7 @@ const BandCarousel = ({ bands }) => {
 const styles = StyleSheet.create({
   carousel: { marginHorizontal: -SCREEN_PADDING },
   content: {
+    gap: SPACING.md,
     paddingHorizontal: SCREEN_PADDING - (ITEM_WIDTH - IMAGE_SIZE) / 2,
     paddingTop: SPACING.xs,
   },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useTheme } from '../../theme';
-import Avatar from '../ui/Avatar';
+import { StyleSheet } from 'react-native';
+import { RADII, useTheme } from '../../theme';
+import Artwork from '../ui/Artwork';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Row from '../ui/Row';
@@ -20,7 +21,7 @@ const FavouritesSection = ({ listName, isEmpty, onShowAll, children }) => {
       <Section title={title}>
         <Card>
           <Row>
-            {!isLargeText && <Avatar artwork={empty.artwork} size={56} />}
+            {!isLargeText && <Artwork artwork={empty.artwork} style={styles.image} />}
             <RowText title={empty.title} detail={empty.message} />
           </Row>
           <Button variant="subtle" isCompact {...empty.action} />
@@ -40,5 +41,9 @@ const FavouritesSection = ({ listName, isEmpty, onShowAll, children }) => {
     </Section>
   );
 };
+
+const styles = StyleSheet.create({
+  image: { width: 56, height: 56, borderRadius: RADII.image },
+});
 
 export default FavouritesSection;

@@ -2,11 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { formatCountry, formatGenre, formatGenres, joinDetails } from '../../utils/catalogueText';
+import { formatCountry, formatGenres, joinDetails } from '../../utils/catalogueText';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
-import Chip from '../ui/Chip';
-import ChipRow from '../ui/ChipRow';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
 import ProfileAvatar from './ProfileAvatar';
@@ -60,11 +58,9 @@ const ProfileSummary = ({ profile }) => {
       {!isNameInline && identity}
       {!isCompact && bio !== '' && <AppText>{bio}</AppText>}
       {!isCompact && genres.length > 0 && (
-        <ChipRow isScrollable>
-          {genres.map((genre) => (
-            <Chip key={genre} title={formatGenre(genre)} />
-          ))}
-        </ChipRow>
+        <AppText variant="caption" color="textSecondary" maxLineCount={3}>
+          {formatGenres(genres)}
+        </AppText>
       )}
     </Column>
   );

@@ -6,7 +6,7 @@ import Artwork from '../ui/Artwork';
 import ListRow from '../ui/ListRow';
 import Skeleton, { SkeletonRows } from '../ui/Skeleton';
 
-const IMAGE_SIZE = 52;
+const IMAGE_SIZE = 56;
 
 export const SetlistRowsSkeleton = ({ rowCount }) => (
   <Skeleton>
