@@ -32,14 +32,11 @@ const RequestStatus = ({ request: { data, error, reset } }) => {
       </AppText>
     );
   }
-  return (
-    <ErrorNotice
-      message={error && getAiErrorMessage(error)}
-      action={
-        isGuest && isDailyLimitError(error) && { title: t('actions.signIn'), onPress: openSignIn }
-      }
-    />
-  );
+  if (isGuest && isDailyLimitError(error)) {
+    const action = { title: t('actions.signIn'), onPress: openSignIn };
+    return <ErrorNotice message={t('ai.guestLimitReached')} action={action} />;
+  }
+  return <ErrorNotice message={error && getAiErrorMessage(error)} />;
 };
 
 /** The screen of a useAiForm `form`. `textsKey` is the locale section with its titles. */

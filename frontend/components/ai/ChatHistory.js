@@ -26,7 +26,7 @@ const DaySeparator = ({ date, previousDate, today }) =>
  */
 const ChatHistory = ({ chat, footer, onEditQuestion }) => {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isExtraLargeText } = useTheme();
   const today = useToday();
   const listRef = useRef(null);
   const { query, exchanges, pendingQuestions, isAwaitingAnswer } = chat;
@@ -55,7 +55,7 @@ const ChatHistory = ({ chat, footer, onEditQuestion }) => {
           {pendingQuestions.length > 0 ? (
             <DaySeparator date={today} previousDate={exchanges[0]?.date} today={today} />
           ) : (
-            !isLargeText && <AiDisclaimer />
+            !isExtraLargeText && <AiDisclaimer />
           )}
           {pendingQuestions.map((question) => (
             <PendingQuestion
@@ -72,7 +72,7 @@ const ChatHistory = ({ chat, footer, onEditQuestion }) => {
       }
       ListFooterComponent={
         <>
-          {isLargeText && <AiDisclaimer />}
+          {isExtraLargeText && <AiDisclaimer />}
           {query.hasNextPage && (
             <Button
               isCompact

@@ -16,7 +16,7 @@ const RecommendationCard = ({ recommendation: { name, reason, band } }) => {
       {band ? (
         <BandRow band={band} />
       ) : (
-        <Row style={styles.unlistedBand}>
+        <Row style={[styles.unlistedBand, isLargeText && styles.spacedBand]}>
           {!isLargeText && <Avatar recordId={name} size={BAND_IMAGE_SIZE} />}
           <RowText title={name} detail={t('recommender.notInCatalogue')} />
         </Row>
@@ -29,6 +29,7 @@ const RecommendationCard = ({ recommendation: { name, reason, band } }) => {
 const styles = StyleSheet.create({
   card: { gap: 2, paddingTop: SPACING.sm },
   unlistedBand: { paddingVertical: 6 },
+  spacedBand: { paddingTop: SPACING.lg },
 });
 
 export default RecommendationCard;

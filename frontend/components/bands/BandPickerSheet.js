@@ -89,7 +89,9 @@ const BandPickerSheet = ({
         (hasPinnedButton || Boolean(error)) && (
           <>
             <ErrorNotice message={error} />
-            {hasPinnedButton && <Button {...doneAction} />}
+            {hasPinnedButton && (
+              <Button variant={groups.length > 0 ? 'primary' : 'subtle'} {...doneAction} />
+            )}
           </>
         )
       }

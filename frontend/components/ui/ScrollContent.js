@@ -1,8 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SCREEN_PADDING, SPACING, createUseStyles, useTheme } from '../../theme';
+import { SCREEN_PADDING, SPACING, useTheme } from '../../theme';
 import AutoScrollView from './AutoScrollView';
+import PinnedFooter from './PinnedFooter';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /**
@@ -10,16 +11,12 @@ import { usePullToRefresh } from './usePullToRefresh';
  * main buttons: pinned below the body, or at its end when large text would fill the screen.
  */
 const ScrollContent = ({ ref, hero, footer, gap = 'xl', onRefresh, children, ...props }) => {
-  const styles = useStyles();
   const { isLargeText } = useTheme();
   const refreshControl = usePullToRefresh(onRefresh);
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
   useImperativeHandle(ref, () => scrollRef.current);
 
-  const footerView = footer ? (
-    <View style={[styles.footer, !isLargeText && styles.pinnedFooter]}>{footer}</View>
-  ) : null;
   return (
     <>
       <AutoScrollView
@@ -30,14 +27,14 @@ const ScrollContent = ({ ref, hero, footer, gap = 'xl', onRefresh, children, ...
       >
         {hero}
         <View style={[styles.body, { gap: SPACING[gap] }]}>{children}</View>
-        {isLargeText && footerView}
+        {isLargeText && Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </AutoScrollView>
-      {!isLargeText && footerView}
+      {!isLargeText && Boolean(footer) && <PinnedFooter>{footer}</PinnedFooter>}
     </>
   );
 };
 
-const useStyles = createUseStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { flexGrow: 1 },
   body: {
     flexGrow: 1,
@@ -51,11 +48,6 @@ const useStyles = createUseStyles((colors) => ({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
-  pinnedFooter: {
-    paddingTop: SPACING.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.surfaceRaised,
-  },
-}));
+});
 
 export default ScrollContent;

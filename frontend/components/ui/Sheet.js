@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, Keyboard, KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import {
   MIN_HEIGHTS,
   RADII,
@@ -26,6 +27,7 @@ const Sheet = ({ title, action, isTall = false, footer, onClose, children }) => 
   const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const isShortScreen = useIsShortScreen();
   // A notification or a link can open another screen, which a Modal would cover.
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
@@ -61,7 +63,7 @@ const Sheet = ({ title, action, isTall = false, footer, onClose, children }) => 
             style={[
               styles.sheet,
               isTall && styles.tall,
-              isTall && isLargeText && styles.fullHeight,
+              isTall && (isLargeText || isShortScreen) && styles.fullHeight,
               { paddingBottom: insets.bottom, transform: [{ translateY }] },
             ]}
           >

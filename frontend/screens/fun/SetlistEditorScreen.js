@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AiDisclaimer from '../../components/ai/AiDisclaimer';
 import DiscardChangesGuard from '../../components/form/DiscardChangesGuard';
 import AddSongButton from '../../components/setlists/AddSongButton';
@@ -8,13 +7,14 @@ import SetlistHeader from '../../components/setlists/SetlistHeader';
 import ShareSetlistButton from '../../components/setlists/ShareSetlistButton';
 import SongList from '../../components/setlists/SongList';
 import Button from '../../components/ui/Button';
-import Column from '../../components/ui/Column';
+import ConnectionNotice from '../../components/ui/ConnectionNotice';
 import Notice from '../../components/ui/Notice';
 import OfflineBanner from '../../components/ui/OfflineBanner';
+import PinnedFooter from '../../components/ui/PinnedFooter';
 import Screen from '../../components/ui/Screen';
 import StackHeader from '../../components/ui/StackHeader';
 import { useSetlistEditor } from '../../hooks/useSetlistEditor';
-import { SCREEN_PADDING, SPACING, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
 
 /** Edits `params.setlist`, whose id is also that of the AI response that generated it. */
 const SetlistEditorScreen = ({ route: { params } }) => {
@@ -28,7 +28,7 @@ const SetlistEditorScreen = ({ route: { params } }) => {
   const canUndo = Boolean(draft.removedSong) && hasChanges;
   const undoAction = { title: t('setlists.undo'), onPress: draft.undoRemoval };
   const saveBar = (
-    <Column gap="sm" style={isBarPinned && styles.pinnedBar}>
+    <>
       {canUndo && !isLargeText && (
         <Notice
           icon="trash-outline"
@@ -43,7 +43,7 @@ const SetlistEditorScreen = ({ route: { params } }) => {
         isDisabled={!hasChanges}
         onPress={saveSetlist}
       />
-    </Column>
+    </>
   );
 
   return (
@@ -55,7 +55,11 @@ const SetlistEditorScreen = ({ route: { params } }) => {
         draft={draft}
         header={
           <>
-            <OfflineBanner />
+            {hasChanges ? (
+              <ConnectionNotice message={t('setlists.offlineDraft')} />
+            ) : (
+              <OfflineBanner />
+            )}
             <SetlistHeader setlist={draft.setlist} onRename={draft.renameSetlist} />
           </>
         }
@@ -70,23 +74,15 @@ const SetlistEditorScreen = ({ route: { params } }) => {
           </>
         }
       />
-      {isBarPinned && saveBar}
+      {isBarPinned && <PinnedFooter>{saveBar}</PinnedFooter>}
       {canUndo && isLargeText && (
-        <Column style={styles.pinnedBar}>
+        <PinnedFooter>
           <Button variant="subtle" isCompact {...undoAction} />
-        </Column>
+        </PinnedFooter>
       )}
       <DiscardChangesGuard hasChanges={hasChanges} />
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  pinnedBar: {
-    paddingHorizontal: SCREEN_PADDING,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
-  },
-});
 
 export default SetlistEditorScreen;
