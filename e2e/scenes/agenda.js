@@ -66,4 +66,16 @@ module.exports = [
   { name: 'event-sold-out', path: '/events/lobo-de-mar-marea-roja' },
   { name: 'event-past', path: '/events/bruma-eterna-presenta-neboa' },
   { name: 'event-120-bands', path: '/events/cumbre-de-acero', prepare: replaceWithHugeFestival },
+  {
+    name: 'event-120-bands-lineup',
+    path: '/events/cumbre-de-acero',
+    prepare: replaceWithHugeFestival,
+    show: ({ page }) =>
+      page.getByRole('button', { name: 'Ver las 120 bandas' }).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'event-loading',
+    path: `/events/${TOUR_EVENT_ID}`,
+    prepare: (app) => app.delayOperation('getEvent'),
+  },
 ];

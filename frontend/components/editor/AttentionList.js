@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getFeedState, listAttentionItems } from '../../utils/editor/attentionItems';
-import { getErrorMessage } from '../../utils/errorMessages';
 import Card from '../ui/Card';
 import ErrorNotice from '../ui/ErrorNotice';
 import Notice from '../ui/Notice';
@@ -32,7 +31,7 @@ const AttentionList = ({ query }) => {
     <Section title={t('editor.attention.title')}>
       {hasError && (
         <ErrorNotice
-          message={getErrorMessage(error)}
+          message={t('editor.attention.loadFailed')}
           action={{ title: t('actions.retry'), onPress: query.refetch }}
         />
       )}

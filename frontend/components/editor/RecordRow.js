@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RADII, SPACING, createUseStyles, useTheme } from '../../theme';
+import { RADII, SPACING, STACKED_IMAGE_HEIGHT, createUseStyles, useTheme } from '../../theme';
 import { summarizeRecord } from '../../utils/editor/recordText';
 import AppText from '../ui/AppText';
 import Artwork from '../ui/Artwork';
@@ -25,21 +25,24 @@ const RecordRow = ({ recordType, record, onDelete }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isExtraLargeText } = useTheme();
   const { image, overline, badge, title, uniqueName, detail } = summarizeRecord(recordType, record);
-  const iconSize = isLargeText ? 32 : 21;
   const openForm = () => navigation.navigate('EditorForm', { recordType, record });
   const openEvent = () => navigation.navigate('EditorEvent', { id: record.id, event: record });
 
   return (
-    <Row isStackable gap="xs" style={isLargeText ? styles.dividedRow : styles.card}>
+    <Row
+      isStackable
+      gap="xs"
+      style={[styles.card, isLargeText && styles.stackedCard, isExtraLargeText && styles.wideCard]}
+    >
       <Column isFlexible>
         <Touchable
           label={[title, overline, badge?.title, detail].filter(Boolean).join(', ')}
           onPress={recordType === 'event' ? openEvent : openForm}
-          style={styles.summary}
+          style={[styles.summary, !isLargeText && styles.inlineSummary]}
         >
-          {image && !isLargeText && <Artwork {...image} style={styles.image} />}
+          {image && <Artwork {...image} style={isLargeText ? styles.wideImage : styles.image} />}
           <Column isFlexible style={styles.text}>
             <View style={styles.overline}>
               <AppText variant="overline" color="accent">
@@ -60,7 +63,6 @@ const RecordRow = ({ recordType, record, onDelete }) => {
         <IconButton
           variant="plain"
           icon="create-outline"
-          iconSize={iconSize}
           color="accent"
           label={t('editor.list.edit', { name: uniqueName })}
           onPress={openForm}
@@ -68,7 +70,6 @@ const RecordRow = ({ recordType, record, onDelete }) => {
         <IconButton
           variant="plain"
           icon="trash-outline"
-          iconSize={iconSize}
           label={t('editor.list.delete', { name: uniqueName })}
           onPress={() => onDelete(record)}
         />
@@ -85,14 +86,11 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
-  // Large text needs the width that the card's padding takes.
-  dividedRow: { paddingBottom: SPACING.sm, borderBottomWidth: 1, borderColor: colors.outline },
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
+  stackedCard: { paddingRight: SPACING.md, paddingBottom: SPACING.sm },
+  wideCard: { marginHorizontal: -SPACING.md },
+  summary: { gap: SPACING.md, paddingVertical: SPACING.md },
+  inlineSummary: { flexDirection: 'row', alignItems: 'center' },
+  wideImage: { height: STACKED_IMAGE_HEIGHT, borderRadius: RADII.image },
   image: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: RADII.image },
   text: { gap: 2 },
   overline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },

@@ -5,8 +5,6 @@ import { RECORD_ARTWORK } from '../editor/recordArtwork';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
-import Chip from '../ui/Chip';
-import ChipRow from '../ui/ChipRow';
 import Column from '../ui/Column';
 import ConnectionNotice from '../ui/ConnectionNotice';
 import Poster from '../ui/Poster';
@@ -30,11 +28,9 @@ const ColumnGroup = ({ title, columns, isRequired }) => {
         <AppText variant="overline" color="accent" role="heading">
           {title}
         </AppText>
-        <ChipRow>
-          {columns.map((column) => (
-            <Chip key={column.en} title={column[i18n.language]} isSelected={isRequired} />
-          ))}
-        </ChipRow>
+        <AppText variant={isRequired ? 'title' : 'body'}>
+          {columns.map((column) => column[i18n.language]).join(', ')}
+        </AppText>
       </Column>
     )
   );
@@ -62,7 +58,7 @@ const ImportFileStep = ({ recordType, csvImport }) => {
 
   return (
     <ScrollContent gap="lg" footer={footer}>
-      <ConnectionNotice message={t('editor.needsConnection')} />
+      <ConnectionNotice message={t('csvImport.needsConnection')} />
       <Poster image={{ artwork: RECORD_ARTWORK[recordType] }} minHeight={150} fadeHeight={48}>
         <PosterText
           title={t(`csvImport.types.${recordType}.rowRule`)}

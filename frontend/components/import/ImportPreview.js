@@ -9,6 +9,7 @@ import Button from '../ui/Button';
 import Column from '../ui/Column';
 import ConnectionNotice from '../ui/ConnectionNotice';
 import Notice from '../ui/Notice';
+import PinnedFooter from '../ui/PinnedFooter';
 import ImportGroupTabs from './ImportGroupTabs';
 import ImportPreviewRow from './ImportPreviewRow';
 
@@ -36,7 +37,7 @@ const ImportPreview = ({ recordType, csvImport }) => {
 
   // With no new row, confirming still sends the notifications that an interrupted import owes.
   const actions = (
-    <Column gap="xs" style={!isLargeText && styles.footer}>
+    <Column gap="xs">
       {!hasProblems && (
         <Button
           title={
@@ -58,7 +59,7 @@ const ImportPreview = ({ recordType, csvImport }) => {
 
   const header = (
     <Column gap="md" style={styles.header}>
-      <ConnectionNotice message={t('editor.needsConnection')} />
+      <ConnectionNotice message={t('csvImport.needsConnection')} />
       <Column>
         <AppText variant="label" color="textSecondary" maxLineCount={1}>
           {fileName}
@@ -68,7 +69,6 @@ const ImportPreview = ({ recordType, csvImport }) => {
         </AppText>
         <AppText color="textSecondary">{t(`csvImport.preview.${mainGroup}.message`)}</AppText>
       </Column>
-      <ImportGroupTabs groups={groups} value={selectedGroup} onChange={setSelectedGroup} />
       {preview.ignoredColumns.length > 0 && (
         <Notice
           icon="eye-off-outline"
@@ -80,6 +80,7 @@ const ImportPreview = ({ recordType, csvImport }) => {
         <AudienceNote text={t('csvImport.preview.audience')} />
       )}
       {isLargeText && actions}
+      <ImportGroupTabs groups={groups} value={selectedGroup} onChange={setSelectedGroup} />
     </Column>
   );
 
@@ -97,7 +98,7 @@ const ImportPreview = ({ recordType, csvImport }) => {
         windowSize={5}
         contentContainerStyle={styles.content}
       />
-      {!isLargeText && actions}
+      {!isLargeText && <PinnedFooter>{actions}</PinnedFooter>}
     </>
   );
 };
@@ -106,7 +107,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.lg },
   header: { paddingVertical: SPACING.xs },
   empty: { paddingVertical: SPACING.xl },
-  footer: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.md },
 });
 
 export default ImportPreview;

@@ -70,7 +70,7 @@ const ImportResultStep = ({ recordType, csvImport }) => {
 
   return (
     <ScrollContent footer={footer}>
-      <ConnectionNotice message={t('editor.needsConnection')} />
+      <ConnectionNotice message={t('csvImport.needsConnection')} />
       <StateView artwork={RECORD_ARTWORK[recordType]} {...stateProps} />
     </ScrollContent>
   );

@@ -17,6 +17,7 @@ const styles = StyleSheet.create({
   badge: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
+    marginVertical: 2,
     paddingHorizontal: 6,
     borderWidth: 1,
     borderRadius: RADII.badge,

@@ -60,7 +60,11 @@ const AiReportsScreen = () => {
             artwork="amplifier-teal"
             title={t('editor.reports.emptyTitle')}
             message={t('editor.reports.emptyMessage')}
-            action={{ title: t('actions.refresh'), onPress: query.refetch }}
+            action={{
+              title: t('actions.refresh'),
+              isLoading: query.isFetching,
+              onPress: query.refetch,
+            }}
           />
         }
       />

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import EventActions from '../../components/editor/EventActions';
+import Badge from '../../components/ui/Badge';
 import Button from '../../components/ui/Button';
 import ConnectionNotice from '../../components/ui/ConnectionNotice';
+import DarkScheme from '../../components/ui/DarkScheme';
 import HeroScreen from '../../components/ui/HeroScreen';
 import HeroStateScreen from '../../components/ui/HeroStateScreen';
 import IconButton from '../../components/ui/IconButton';
 import PosterText from '../../components/ui/PosterText';
 import { hasContent } from '../../components/ui/QueryState';
 import { useEditorEvent } from '../../hooks/useEditorRecords';
-import { joinDetails } from '../../utils/catalogueText';
 import { summarizeRecord } from '../../utils/editor/recordText';
 
 const EditorEventScreen = ({ navigation, route }) => {
@@ -25,13 +26,20 @@ const EditorEventScreen = ({ navigation, route }) => {
       gap="md"
       image={image}
       heroContent={
-        <PosterText
-          isHeading
-          overline={joinDetails(badge?.title, overline)}
-          title={title}
-          titleVariant="display"
-          detail={detail}
-        />
+        <DarkScheme>
+          {badge && <Badge {...badge} />}
+          <PosterText
+            isHeading
+            overline={
+              event.status === 'postponed'
+                ? t('editor.labels.previousDate', { date: overline })
+                : overline
+            }
+            title={title}
+            titleVariant="display"
+            detail={detail}
+          />
+        </DarkScheme>
       }
       renderActions={(variant) => (
         <IconButton

@@ -62,8 +62,13 @@ const EditorListScreen = ({ navigation, route }) => {
     searchText || (status && status !== 'upcoming')
       ? {
           title: t('states.noMatchTitle'),
-          message: t('editor.list.noMatchMessage'),
-          action: { title: t('filters.clearAll'), onPress: clearFilters },
+          message: t(status ? 'editor.list.noMatchMessage' : 'search.noMatchMessage', {
+            searchText,
+          }),
+          action: {
+            title: t(status ? 'filters.clearAll' : 'editor.list.clearSearch'),
+            onPress: clearFilters,
+          },
         }
       : {
           title: getText('emptyTitle'),

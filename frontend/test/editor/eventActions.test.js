@@ -158,7 +158,7 @@ test('deleting an upcoming event offers to cancel it instead', async () => {
   backend.responses.listEvents = buildPage([cancelledEvent]);
 
   await pressControl(/^Eliminar Gira Hierro y Ceniza/);
-  await pressControl('Cancelar el evento');
+  await pressControl('Marcar como cancelado');
 
   expect(backend.getInputs('saveEvent')).toMatchObject([{ id: event.id, status: 'cancelled' }]);
   expect(screen.getByLabelText(/^Gira Hierro y Ceniza, .*Cancelado/)).toBeOnTheScreen();

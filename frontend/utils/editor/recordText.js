@@ -34,10 +34,10 @@ const SUMMARY_BUILDERS = {
   event: summarizeEvent,
   band: (band) => ({
     image: { imageUrl: band.imageUrl, recordId: band.id },
-    overline: formatGenres(band.genres.slice(0, 1)),
+    overline: formatLocation(band),
     title: band.name,
     uniqueName: `${band.name} (${band.city})`,
-    detail: joinDetails(formatLocation(band), band.formedYear),
+    detail: joinDetails(formatGenres(band.genres.slice(0, 1)), band.formedYear),
   }),
   video: (video) => ({
     image: { imageUrl: video.thumbnailUrl, recordId: video.id },
