@@ -7,6 +7,7 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { Provider as StoreProvider } from 'react-redux';
 import ShareCardProvider from './components/sharing/ShareCardProvider';
 import ToastHost from './components/ui/ToastHost';
+import TouchBlocker from './components/ui/TouchBlocker';
 import { ServicesContext } from './hooks/useServices';
 import RootNavigator from './navigation/RootNavigator';
 import RecoveryScreen from './screens/RecoveryScreen';
@@ -45,7 +46,9 @@ const App = ({ services }) => {
               <ThemeProvider>
                 <ErrorBoundary FallbackComponent={RecoveryScreen}>
                   <ShareCardProvider>
-                    <RootNavigator />
+                    <TouchBlocker>
+                      <RootNavigator />
+                    </TouchBlocker>
                   </ShareCardProvider>
                   <ToastHost />
                 </ErrorBoundary>

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasSameContent } from '../utils/setlists';
 import { useAccountId } from './useAccountId';
+import { useBlockTouches } from './useBlockTouches';
 import { useSetlistDraft } from './useSetlistDraft';
 import { useSetlists } from './useSetlists';
 import { useSubmitWrite } from './useSubmitWrite';
@@ -15,6 +16,7 @@ export const useSetlistEditor = (initialSetlist) => {
   const navigation = useNavigation();
   const { showError, showSuccess } = useToast();
   const submitWrite = useSubmitWrite();
+  const blockTouches = useBlockTouches();
   const isMember = useAccountId() !== null;
   const [isDeleted, setIsDeleted] = useState(false);
   const setlists = useSetlists().data ?? [];
@@ -34,6 +36,8 @@ export const useSetlistEditor = (initialSetlist) => {
       showError(t('errors.limitReached'));
       return;
     }
+    // The save button gives way to the songs behind it.
+    blockTouches();
     submitWrite(
       { operation: 'saveSetlist', input: setlist },
       t('setlists.signInReason', { title: setlist.title }),

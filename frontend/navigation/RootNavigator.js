@@ -4,6 +4,7 @@ import AchievementAnnouncer from '../components/achievements/AchievementAnnounce
 import AgendaPrefetcher from '../components/events/AgendaPrefetcher';
 import NotificationEffects from '../components/notifications/NotificationEffects';
 import { useAccountId } from '../hooks/useAccountId';
+import { useBlockTouches } from '../hooks/useBlockTouches';
 import { useIsEditor } from '../hooks/useProfile';
 import { useTheme } from '../theme';
 import { linking } from './linking';
@@ -15,6 +16,7 @@ const TABS_SCREEN = { name: 'Tabs', component: TabNavigator };
 
 const RootNavigator = () => {
   const { colors, scheme } = useTheme();
+  const blockTouches = useBlockTouches();
   const [isReady, setIsReady] = useState(false);
   const hasAccess = { guest: true, member: useAccountId() !== null, editor: useIsEditor() };
   const screens = FULL_SCREENS.filter(({ access = 'guest' }) => hasAccess[access]);
@@ -32,7 +34,10 @@ const RootNavigator = () => {
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <ScreenStack screens={[TABS_SCREEN, ...screens]} />
+      <ScreenStack
+        screens={[TABS_SCREEN, ...screens]}
+        screenListeners={{ blur: blockTouches, beforeRemove: blockTouches }}
+      />
       {isReady && <NotificationEffects />}
       {isReady && <AchievementAnnouncer />}
       {isReady && <AgendaPrefetcher />}

@@ -4,7 +4,7 @@ import { useTheme } from '../theme';
 
 const Stack = createStackNavigator();
 
-const ScreenStack = ({ screens }) => {
+const ScreenStack = ({ screens, screenListeners }) => {
   const { isMotionReduced } = useTheme();
   const screenOptions = {
     headerShown: false,
@@ -14,7 +14,7 @@ const ScreenStack = ({ screens }) => {
     ...(isMotionReduced && { animation: 'none' }),
   };
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator screenOptions={screenOptions} screenListeners={screenListeners}>
       {screens.map(({ name, component, options }) => (
         <Stack.Screen key={name} name={name} component={component} options={options} />
       ))}

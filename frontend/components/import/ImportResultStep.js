@@ -4,8 +4,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getImportErrorMessage, isRetriableError } from '../../utils/editor/importProblems';
 import { RECORD_ARTWORK } from '../editor/recordArtwork';
 import Button from '../ui/Button';
-import Column from '../ui/Column';
 import ConnectionNotice from '../ui/ConnectionNotice';
+import DoubleTapGuard from '../ui/DoubleTapGuard';
 import ScrollContent from '../ui/ScrollContent';
 import StateView from '../ui/StateView';
 
@@ -55,7 +55,7 @@ const ImportResultStep = ({ recordType, csvImport }) => {
   useAnnouncement(stateProps.title);
 
   const footer = (
-    <Column gap="xs">
+    <DoubleTapGuard gap="xs">
       <Button {...action} />
       {!isImporting && (
         <Button
@@ -65,7 +65,7 @@ const ImportResultStep = ({ recordType, csvImport }) => {
           onPress={pickFile}
         />
       )}
-    </Column>
+    </DoubleTapGuard>
   );
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, Keyboard, KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useBlockTouches } from '../../hooks/useBlockTouches';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import {
   MIN_HEIGHTS,
@@ -14,6 +15,7 @@ import {
   useTheme,
 } from '../../theme';
 import AutoScrollView, { AutoScrollContext } from './AutoScrollView';
+import DoubleTapGuard from './DoubleTapGuard';
 import Section from './Section';
 import Touchable from './Touchable';
 
@@ -31,6 +33,7 @@ const Sheet = ({ title, action, isTall = false, footer, onClose, children }) => 
   // A notification or a link can open another screen, which a Modal would cover.
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const blockTouches = useBlockTouches();
   const progress = useAnimatedNumber(1, { initialValue: 0 });
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
 
@@ -40,6 +43,9 @@ const Sheet = ({ title, action, isTall = false, footer, onClose, children }) => 
       Keyboard.dismiss();
     }
   }, []);
+
+  // A screen's main button lies under the button that closes its sheet.
+  useEffect(() => () => blockTouches(), [blockTouches]);
 
   return (
     <Modal
@@ -53,31 +59,33 @@ const Sheet = ({ title, action, isTall = false, footer, onClose, children }) => 
         style={[styles.backdrop, { opacity: progress }]}
         onAccessibilityEscape={onClose}
       >
-        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-          <Touchable
-            label={t('actions.closeSheet')}
-            onPress={onClose}
-            style={[styles.closeArea, { minHeight: insets.top + MIN_HEIGHTS.touchTarget }]}
-          />
-          <Animated.View
-            style={[
-              styles.sheet,
-              isTall && styles.tall,
-              isTall && (isLargeText || isShortScreen) && styles.fullHeight,
-              { paddingBottom: insets.bottom, transform: [{ translateY }] },
-            ]}
-          >
-            <View style={styles.handle} />
-            <AutoScrollView contentContainerStyle={styles.content}>
-              <Section title={title} action={action} />
-              {children}
-            </AutoScrollView>
-            {/* Otherwise an error in the footer would scroll the screen behind the sheet. */}
-            <AutoScrollContext value={null}>
-              {footer && <View style={styles.content}>{footer}</View>}
-            </AutoScrollContext>
-          </Animated.View>
-        </KeyboardAvoidingView>
+        <DoubleTapGuard style={styles.frame}>
+          <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+            <Touchable
+              label={t('actions.closeSheet')}
+              onPress={onClose}
+              style={[styles.closeArea, { minHeight: insets.top + MIN_HEIGHTS.touchTarget }]}
+            />
+            <Animated.View
+              style={[
+                styles.sheet,
+                isTall && styles.tall,
+                isTall && (isLargeText || isShortScreen) && styles.fullHeight,
+                { paddingBottom: insets.bottom, transform: [{ translateY }] },
+              ]}
+            >
+              <View style={styles.handle} />
+              <AutoScrollView contentContainerStyle={styles.content}>
+                <Section title={title} action={action} />
+                {children}
+              </AutoScrollView>
+              {/* Otherwise an error in the footer would scroll the screen behind the sheet. */}
+              <AutoScrollContext value={null}>
+                {footer && <View style={styles.content}>{footer}</View>}
+              </AutoScrollContext>
+            </Animated.View>
+          </KeyboardAvoidingView>
+        </DoubleTapGuard>
       </Animated.View>
     </Modal>
   );
