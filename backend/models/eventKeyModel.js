@@ -1,9 +1,9 @@
 const { getCollection, readWhereIn } = require('./database');
 
 /** Returns those of `keys` that are the `identityKey` of a stored event. */
-const findStoredEventKeys = async (keys) => {
+const findStoredEventKeys = async (keys, transaction) => {
   const query = getCollection('events').select('identityKey');
-  const documents = await readWhereIn(query, 'identityKey', keys);
+  const documents = await readWhereIn(query, 'identityKey', keys, transaction);
   return documents.map((document) => document.identityKey);
 };
 

@@ -36,6 +36,11 @@ const findVideosByBand = (bandId) =>
       .where('bandId', '==', bandId),
   );
 
+const hasYouTubeVideo = async (videoId, transaction) => {
+  const query = getVideos().select().where('videoId', '==', videoId).limit(1);
+  return (await readQuery(query, transaction)).length > 0;
+};
+
 /** Lists videos, newest first. */
 const listVideos = ({ bandId, searchText, cursor, pageSize }) => {
   const query = getVideos().select(...VIDEO_FIELDS);
@@ -51,4 +56,4 @@ const listVideos = ({ bandId, searchText, cursor, pageSize }) => {
 
 const writeVideos = (writer, changes) => writeChanges(writer, getVideos(), changes, toStoredFields);
 
-module.exports = { findVideosById, findVideosByBand, listVideos, writeVideos };
+module.exports = { findVideosById, findVideosByBand, hasYouTubeVideo, listVideos, writeVideos };

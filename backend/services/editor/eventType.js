@@ -3,7 +3,10 @@ const { eventSchema } = require('@estruendo/common/schemas/event');
 const isEmpty = require('lodash/isEmpty');
 const pickBy = require('lodash/pickBy');
 const { findBandsById } = require('../../models/bandModel');
+const { findStoredEventKeys } = require('../../models/eventKeyModel');
 const { findEventsById, writeEvents } = require('../../models/eventModel');
+const { createFieldError } = require('../../utils/ApiError');
+const { buildEventKey } = require('../../utils/identityKey');
 const { buildEvent } = require('../catalogue/catalogueRecords');
 const { buildEventAnnouncement } = require('../notifications/announcements');
 const { resolveEventTimes } = require('./eventTimes');
@@ -59,6 +62,18 @@ const prepareEvent = (input, { bands, before, now }) => {
   return { record: buildEvent(fields, lineup, now) };
 };
 
+const assertEventIsUnique = async ({ before, after }, transaction) => {
+  const key = buildEventKey(after);
+  const isNewKey = !before || buildEventKey(before) !== key;
+  if (isNewKey && (await findStoredEventKeys([key], transaction)).length > 0) {
+    throw createFieldError(
+      'startsAt',
+      'duplicateEvent',
+      'must differ from that of an event with the same name, venue and city',
+    );
+  }
+};
+
 const eventType = {
   name: 'Event',
   schema: eventSchema,
@@ -69,6 +84,7 @@ const eventType = {
     bands: await findBandsById(bandIds, transaction),
   }),
   prepareRecord: prepareEvent,
+  assertUnique: assertEventIsUnique,
   buildAnnouncement: buildEventAnnouncement,
 };
 

@@ -4,6 +4,7 @@
 // - prepareRecord(input, { before, userId, now, ...context }): `{ record }` or `{ fieldErrors }`
 // and optionally:
 // - loadContext(input, transaction): the other records that prepareRecord needs
+// - assertUnique(change, transaction): refuses a save that repeats another record
 // - assertDeletable(record, transaction, now)
 // - buildAnnouncement(change): what members are told of the change, or null
 // - updateCopies(id, now): runs after each save or deletion, also one that changed nothing
@@ -71,6 +72,7 @@ const saveRecord = async (recordType, input, { userId, now }) => {
     }
     assertCurrentVersion(recordType, input, before);
     const after = { ...record, updatedAt: getNextUpdatedAt(before, now) };
+    await recordType.assertUnique?.({ before, after }, transaction);
     writeChange(transaction, recordType, { before, after }, now);
     return after;
   });

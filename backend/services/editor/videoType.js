@@ -1,6 +1,7 @@
 const { parseVideoIdOrUrl, videoSchema } = require('@estruendo/common/schemas/video');
 const { findBand } = require('../../models/bandModel');
-const { findVideosById, writeVideos } = require('../../models/videoModel');
+const { findVideosById, hasYouTubeVideo, writeVideos } = require('../../models/videoModel');
+const { createFieldError } = require('../../utils/ApiError');
 const { buildVideo } = require('../catalogue/catalogueRecords');
 const { buildUnknownBandError, rejectField } = require('./fieldErrors');
 
@@ -19,6 +20,16 @@ const prepareVideo = (input, { band, before, now }) => {
   return { record: buildVideo({ ...input, videoId, publishedAt }, band, now) };
 };
 
+const assertVideoIsUnique = async ({ before, after }, transaction) => {
+  if (before?.videoId !== after.videoId && (await hasYouTubeVideo(after.videoId, transaction))) {
+    throw createFieldError(
+      'videoId',
+      'duplicateVideo',
+      'must differ from that of every other video',
+    );
+  }
+};
+
 const videoType = {
   name: 'Video',
   schema: videoSchema,
@@ -29,6 +40,7 @@ const videoType = {
     band: bandId && (await findBand(bandId, transaction)),
   }),
   prepareRecord: prepareVideo,
+  assertUnique: assertVideoIsUnique,
 };
 
 module.exports = { videoType };

@@ -145,3 +145,23 @@ for (const [filters, expectedIds] of [
     );
   });
 }
+
+test('saveEvent refuses a second event with the same name, venue, city and start', async () => {
+  await saveEvent();
+
+  const response = await api.editor.request('saveEvent', {
+    ...EVENT_INPUT,
+    id: 'copy',
+    venue: 'sala caldera',
+  });
+
+  assertFieldErrors(response, { startsAt: 'duplicateEvent' });
+});
+
+test('saveEvent accepts a second show on the same date', async () => {
+  await saveEvent();
+
+  const event = await saveEvent({ id: 'matinee', startsAt: '2027-03-05T17:00' });
+
+  assert.equal(event.startsAt, '2027-03-05T16:00:00.000Z');
+});

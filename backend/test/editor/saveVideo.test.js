@@ -1,6 +1,6 @@
 const assert = require('node:assert/strict');
 const { test } = require('node:test');
-const { setUpEditorApi } = require('./editorApi');
+const { assertFieldErrors, setUpEditorApi } = require('./editorApi');
 const { VIDEO_INPUT } = require('./editorInputs');
 
 const api = setUpEditorApi();
@@ -41,4 +41,13 @@ test('saveVideo stores the channel and publishedAt of a video without a band', a
   });
 
   assert.deepEqual({ bandId, channel, publishedAt }, fields);
+});
+
+test('saveVideo refuses another link to a stored video', async () => {
+  await api.editor.call('saveVideo', VIDEO_INPUT);
+  const videoId = `https://youtu.be/${VIDEO_INPUT.videoId}`;
+
+  const response = await api.editor.request('saveVideo', { ...VIDEO_INPUT, id: 'copy', videoId });
+
+  assertFieldErrors(response, { videoId: 'duplicateVideo' });
 });
