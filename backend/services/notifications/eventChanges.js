@@ -1,11 +1,15 @@
+const { MINUTE_MS } = require('@estruendo/common/durations');
 const { normalizeSearchText } = require('@estruendo/common/text');
 const isEqual = require('lodash/isEqual');
 
+const toWallTimeMs = (instant, offsetMinutes) =>
+  instant && Date.parse(instant) + offsetMinutes * MINUTE_MS;
+
 // The fields whose change notifies, each with the value that is compared. Correcting the case or
-// accents of a venue or city, or reordering the lineup, changes none of these values.
+// accents of a venue or city, or the time zone, or reordering the lineup, changes none of these.
 const VALUE_GETTERS = {
-  startsAt: (event) => [event.startsAt, event.startOffsetMinutes],
-  endsAt: (event) => [event.endsAt, event.endOffsetMinutes],
+  startsAt: (event) => toWallTimeMs(event.startsAt, event.startOffsetMinutes),
+  endsAt: (event) => toWallTimeMs(event.endsAt, event.endOffsetMinutes),
   venue: (event) => normalizeSearchText(event.venue),
   city: (event) => [event.country, normalizeSearchText(event.city)],
   status: (event) => event.announcedStatus,

@@ -107,6 +107,15 @@ test('publishing a duplicate returns to the list, not to the original', async ()
   expect(screen.getByRole('button', { name: 'Añadir un evento' })).toBeOnTheScreen();
 });
 
+test('a city in another time zone selects that zone', async () => {
+  await renderEventActions();
+  await pressControl(/^Duplicar/);
+
+  await typeText('Ciudad', 'Las Palmas');
+
+  expect(screen.getByRole('button', { name: 'Zona horaria: Canarias' })).toBeOnTheScreen();
+});
+
 test('a country with several time zones offers them by name', async () => {
   const { backend } = await renderEventActions();
   await pressControl('Editar evento');

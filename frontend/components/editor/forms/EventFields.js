@@ -5,8 +5,8 @@ import {
   MAX_PRICE_LENGTH,
   MAX_VENUE_LENGTH,
 } from '@estruendo/common/schemas/event';
-import { getCountryTimeZones } from '@estruendo/common/timeZones';
 import { useTranslation } from 'react-i18next';
+import { suggestTimeZone } from '../../../utils/editor/cityTimeZones';
 import { getEditorStatus } from '../../../utils/editor/eventActions';
 import { summarizeRecord } from '../../../utils/editor/recordText';
 import FormField from '../../form/FormField';
@@ -80,9 +80,10 @@ const EventFields = ({ form, record, intent }) => {
   const { t } = useTranslation();
   const { control } = form;
 
-  const suggestTimeZone = (country, previousCountry) => {
-    if (country !== previousCountry) {
-      form.setValue('timeZone', getCountryTimeZones(country)[0]);
+  const updateTimeZone = (location, previousLocation) => {
+    const timeZone = location.country && suggestTimeZone(location, previousLocation);
+    if (timeZone) {
+      form.setValue('timeZone', timeZone);
     }
   };
 
@@ -95,7 +96,7 @@ const EventFields = ({ form, record, intent }) => {
       <RecordTextField control={control} name="name" characterLimit={MAX_EVENT_NAME_LENGTH} />
       <BandsField control={control} name="bands" />
       <VenueField control={control} />
-      <LocationFields control={control} onCountryChange={suggestTimeZone} />
+      <LocationFields control={control} onChange={updateTimeZone} />
       <EventTimeFields form={form} />
       <TicketUrlField control={control} />
       <AudienceNote text={t(`editor.audience.${record ? getEditorStatus(record) : 'newEvent'}`)} />
