@@ -5,9 +5,10 @@ import Button from '../ui/Button';
 import Column from '../ui/Column';
 import Sheet from '../ui/Sheet';
 
-/** Explains the `conflict` of useRecordForm, whose functions are the other props. */
+/** Explains the `conflict` of useRecordForm, whose `record` and functions are the other props. */
 const ConflictSheet = ({
   conflict,
+  record,
   mergeChanges,
   discardChanges,
   detachRecord,
@@ -23,9 +24,15 @@ const ConflictSheet = ({
       </Sheet>
     );
   }
+  // A new record can conflict only with its own earlier request, whose response was lost.
   return (
-    <Sheet title={t('editor.conflict.title')} onClose={dismissConflict}>
-      <AppText color="textSecondary">{t('editor.conflict.message')}</AppText>
+    <Sheet
+      title={t(record ? 'editor.conflict.title' : 'editor.conflict.publishedTitle')}
+      onClose={dismissConflict}
+    >
+      <AppText color="textSecondary">
+        {t(record ? 'editor.conflict.message' : 'editor.conflict.publishedMessage')}
+      </AppText>
       {Object.entries(conflict.newerValues).map(([fieldName, value]) => (
         <Column key={fieldName}>
           <AppText variant="overline" color="accent">

@@ -43,7 +43,7 @@ const EditorFormScreen = ({ route }) => {
         <ConnectionNotice message={t('editor.needsConnection')} />
         <Fields form={form} record={record} intent={intent} />
       </FormScreen>
-      {conflictProps.conflict && <ConflictSheet {...conflictProps} />}
+      {conflictProps.conflict && <ConflictSheet record={record} {...conflictProps} />}
     </>
   );
 };

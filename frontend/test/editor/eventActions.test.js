@@ -30,6 +30,7 @@ test.each([
   ['Aplazar', 'scheduled', 'postponed', 'Evento aplazado'],
   ['Cancelar evento', 'scheduled', 'cancelled', 'Evento cancelado'],
   ['Mantener la fecha', 'postponed', 'scheduled', 'El evento mantiene su fecha'],
+  ['Aplazar', 'cancelled', 'postponed', 'Evento aplazado'],
   ['Reactivar evento', 'cancelled', 'scheduled', 'Evento reactivado'],
 ])('"%s" makes a %s event %s', async (actionTitle, status, expectedStatus, expectedMessage) => {
   const app = await renderEventActions({ status, announcedStatus: status });
@@ -73,6 +74,16 @@ test('rescheduling a postponed festival schedules it and keeps its length', asyn
     { status: 'scheduled', startsAt: '2027-02-10T18:00', endsAt: '2027-02-12T23:00' },
   ]);
   expect(getToastMessage(app)).toBe('Nueva fecha publicada');
+});
+
+test('a new date in the past gets a warning and no promise of a notification', async () => {
+  await renderEventActions();
+  await pressControl(/^Poner nueva fecha/);
+
+  await pickDateTime('Fecha', '2027-01-05');
+
+  expect(screen.getByText(/^Esa fecha ya pasó/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Avisaremos a quienes/)).toBeNull();
 });
 
 test('duplicating an event creates the next date under another id', async () => {

@@ -1,7 +1,7 @@
 const STATUS_ACTIONS = {
   scheduled: ['postpone', 'cancel'],
   postponed: ['resume', 'cancel'],
-  cancelled: ['restore'],
+  cancelled: ['restore', 'postpone'],
   past: [],
 };
 

@@ -19,7 +19,7 @@ import Section from '../../ui/Section';
 import SwitchRow from '../../ui/SwitchRow';
 import AudienceNote from '../AudienceNote';
 import BandsField from './BandsField';
-import EventTimeFields from './EventTimeFields';
+import EventTimeFields, { useHasPastDates } from './EventTimeFields';
 import ImageField from './ImageField';
 import LocationFields from './LocationFields';
 import RecordTextField from './RecordTextField';
@@ -54,6 +54,12 @@ const TicketUrlField = ({ control }) => (
   <RecordTextField control={control} name="ticketUrl" isLink placeholder="https://" />
 );
 
+const EventAudienceNote = ({ control, audience }) => {
+  const { t } = useTranslation();
+  const hasPastDates = useHasPastDates(control) && audience !== 'postponed';
+  return <AudienceNote text={t(`editor.audience.${hasPastDates ? 'past' : audience}`)} />;
+};
+
 /** The fields that change when `record` moves to another date. */
 export const RescheduleFields = ({ form, record }) => {
   const { t } = useTranslation();
@@ -71,7 +77,7 @@ export const RescheduleFields = ({ form, record }) => {
       <VenueField control={form.control} />
       <BandsField control={form.control} name="bands" />
       <TicketUrlField control={form.control} />
-      <AudienceNote text={t('editor.audience.followers')} />
+      <EventAudienceNote control={form.control} audience="followers" />
     </>
   );
 };
@@ -99,7 +105,10 @@ const EventFields = ({ form, record, intent }) => {
       <LocationFields control={control} onChange={updateTimeZone} />
       <EventTimeFields form={form} />
       <TicketUrlField control={control} />
-      <AudienceNote text={t(`editor.audience.${record ? getEditorStatus(record) : 'newEvent'}`)} />
+      <EventAudienceNote
+        control={control}
+        audience={record ? getEditorStatus(record) : 'newEvent'}
+      />
       <Section title={t('editor.labels.optionalSection')} />
       <FormField
         control={control}

@@ -2,15 +2,25 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useToday } from '../../../hooks/useNow';
 import { SPACING } from '../../../theme';
 import { EMPTY_WALL_TIME, getDefaultEndDate, moveEndDate } from '../../../utils/editor/eventForm';
 import FormField from '../../form/FormField';
 import Button from '../../ui/Button';
+import Notice from '../../ui/Notice';
 import TimeZoneField from './TimeZoneField';
 import WallTimeField from './WallTimeField';
 
 // A longer city would wrap the label of a half-width field.
 const MAX_LABEL_CITY_LENGTH = 12;
+
+/** Returns whether the dates in the event form of `control` are all before today. */
+export const useHasPastDates = (control) => {
+  const today = useToday();
+  const [startsAt, endsAt] = useWatch({ control, name: ['startsAt', 'endsAt'] });
+  const lastDate = endsAt.date ?? startsAt.date;
+  return lastDate !== null && lastDate < today;
+};
 
 const EventTimeFields = ({ form }) => {
   const { t } = useTranslation();
@@ -20,6 +30,7 @@ const EventTimeFields = ({ form }) => {
     control,
     name: ['kind', 'city', 'startsAt', 'endsAt'],
   });
+  const hasPastDates = useHasPastDates(control);
   const hasEnd = endsAt.time !== null;
   const isEndVisible = hasEnd || isEndRequested || kind === 'festival';
   const isCityInLabel = city.trim() !== '' && city.length <= MAX_LABEL_CITY_LENGTH;
@@ -61,6 +72,7 @@ const EventTimeFields = ({ form }) => {
           getDefaultDate={(endTime) => getDefaultEndDate(startsAt, endTime)}
         />
       )}
+      {hasPastDates && <Notice icon="time-outline" message={t('editor.hints.pastDate')} />}
       {(hasEnd || !isEndVisible) && (
         <Button
           variant="text"
