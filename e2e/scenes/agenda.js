@@ -60,6 +60,11 @@ module.exports = [
   },
   { name: 'date-filter', path, show: chainSteps(expandFilters, pressControl('Fecha')) },
   { name: 'event', path: `/events/${TOUR_EVENT_ID}` },
+  {
+    name: 'event-poster',
+    path: `/events/${TOUR_EVENT_ID}`,
+    show: pressControl('Ver el póster entero'),
+  },
   { name: 'event-offline', path: `/events/${TOUR_EVENT_ID}`, show: goOfflineWhenIdle },
   { name: 'event-cancelled', path: '/events/polvo-y-gasolina' },
   { name: 'event-postponed', path: '/events/replica-nueve-epicentro' },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import EventFacts from '../../components/events/EventFacts';
 import LineupSection from '../../components/events/LineupSection';
+import PosterButton from '../../components/events/PosterButton';
 import FavouriteButton from '../../components/favourites/FavouriteButton';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
@@ -56,6 +57,7 @@ const EventDetailScreen = ({ route }) => {
       }
       renderActions={(variant) => (
         <>
+          {Boolean(event.imageUrl) && <PosterButton event={event} variant={variant} />}
           <IconButton
             variant={variant}
             icon="share-outline"

@@ -77,3 +77,17 @@ test('a link with an invalid id shows the deleted state', async () => {
 
   expect(screen.getByText('Ya no está aquí')).toBeVisible();
 });
+
+test('an event with a poster offers to show it whole', async () => {
+  await renderEvent({ imageUrl: 'https://img.example.com/gira.jpg' });
+
+  await pressControl('Ver el póster entero');
+
+  expect(screen.getByRole('heading', { name: 'Póster' })).toBeOnTheScreen();
+});
+
+test('an event without a poster has no poster button', async () => {
+  await renderEvent({ imageUrl: null });
+
+  expect(screen.queryByLabelText('Ver el póster entero')).toBeNull();
+});

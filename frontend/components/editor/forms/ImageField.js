@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useImageUpload } from '../../../hooks/useImageUpload';
-import { RADII } from '../../../theme';
 import FieldRow from '../../form/FieldRow';
-import Artwork from '../../ui/Artwork';
 import Button from '../../ui/Button';
 import Field from '../../ui/Field';
+import UncroppedArtwork from '../../ui/UncroppedArtwork';
 
 const ImageField = ({ label, error, value, onChange }) => {
   const { t } = useTranslation();
@@ -33,7 +32,7 @@ const ImageField = ({ label, error, value, onChange }) => {
     <Field label={label} error={errorMessage ?? error} hint={!value && t('editor.image.hint')}>
       {value ? (
         <>
-          <Artwork imageUrl={value} recordId={value} style={styles.image} />
+          <UncroppedArtwork imageUrl={value} recordId={value} style={styles.image} />
           <FieldRow>
             {uploadButton}
             <Button
@@ -52,7 +51,7 @@ const ImageField = ({ label, error, value, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  image: { aspectRatio: 16 / 9, marginBottom: 6, borderRadius: RADII.image },
+  image: { marginBottom: 6 },
 });
 
 export default ImageField;
