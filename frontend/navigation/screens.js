@@ -53,7 +53,10 @@ export const TABS = [
     name: 'ProfileTab',
     titleKey: 'tabs.profile',
     icon: 'person',
-    screens: [{ name: 'Profile', component: ProfileScreen, path: 'profile' }],
+    screens: [
+      { name: 'Profile', component: ProfileScreen, path: 'profile' },
+      { name: 'Bands', component: BandsScreen, path: 'profile/discover' },
+    ],
   },
 ];
 

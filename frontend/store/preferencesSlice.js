@@ -7,6 +7,7 @@ export const THEMES = ['system', 'dark', 'light'];
 const ACCOUNT_PREFERENCES = {
   agendaFilters: {},
   hasAiConsent: false,
+  lastDailyTriviaDate: null,
 };
 
 export const preferencesSlice = createSlice({

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccountId } from '../../hooks/useAccountId';
 import { useTestResultActions } from '../../hooks/useTestResults';
 import { buildTestResultShare } from '../../utils/testResultShare';
+import DiscardChangesGuard from '../form/DiscardChangesGuard';
 import ShareCardScreen from '../sharing/ShareCardScreen';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
@@ -13,6 +15,7 @@ import Row from '../ui/Row';
 const TestResult = ({ result, onRepeat }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isMember = useAccountId() !== null;
   const { isSaved, saveResult, deleteResult } = useTestResultActions(result);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
@@ -61,6 +64,13 @@ const TestResult = ({ result, onRepeat }) => {
           onClose={() => setIsConfirmingDeletion(false)}
         />
       )}
+      <DiscardChangesGuard
+        hasChanges={isMember && !isSaved}
+        title={t('personality.unsavedTitle')}
+        message={t('personality.unsavedMessage')}
+        confirmTitle={t('personality.leaveUnsaved')}
+        cancelTitle={t('actions.cancel')}
+      />
     </ShareCardScreen>
   );
 };

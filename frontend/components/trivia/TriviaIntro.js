@@ -15,7 +15,7 @@ const MODE_ARTWORK = { daily: 'guitar-violet', random: 'lightning-violet' };
 const RULE_ICONS = { questions: 'help-circle', timer: 'timer', streak: 'flame' };
 
 /** The rules, shown before the first question's timer starts. */
-const TriviaIntro = ({ mode, date, timeLimitMs, footer }) => {
+const TriviaIntro = ({ mode, date, isReplay, timeLimitMs, footer }) => {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const values = { questionCount: ROUND_QUESTION_COUNT, secondCount: timeLimitMs / SECOND_MS };
@@ -25,7 +25,7 @@ const TriviaIntro = ({ mode, date, timeLimitMs, footer }) => {
       overline={t(`trivia.modes.${mode}.name`)}
       title={formatRoundTitle(date)}
       titleVariant="display"
-      detail={t(`trivia.modes.${mode}.description`)}
+      detail={t(isReplay ? 'trivia.alreadyPlayed' : `trivia.modes.${mode}.description`)}
     />
   );
   return (

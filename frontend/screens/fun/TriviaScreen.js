@@ -17,6 +17,7 @@ const TriviaScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [isTimerExtended] = usePreference('isTriviaTimerExtended');
+  const [lastDailyDate, setLastDailyDate] = usePreference('lastDailyTriviaDate');
   const timeLimitMs = isTimerExtended ? EXTENDED_TIME_LIMIT_MS : TIME_LIMIT_MS;
   const [mode, otherMode] =
     route.params?.mode === 'random' ? ['random', 'daily'] : ['daily', 'random'];
@@ -25,8 +26,11 @@ const TriviaScreen = ({ navigation, route }) => {
   // A copy, so that neither a refetch nor midnight changes the round in progress.
   const [questionSet, setQuestionSet] = useState(null);
 
-  // A notification does not reopen the current route, so a summary needs different parameters.
-  const markRouteFinished = () => navigation.setParams({ isFinished: true });
+  const markRoundFinished = () => {
+    setLastDailyDate(questionSet.date ?? lastDailyDate);
+    // A notification does not reopen the current route, so a summary needs different parameters.
+    navigation.setParams({ isFinished: true });
+  };
   const playAgain = () => {
     navigation.replaceParams({ mode: 'random' });
     setQuestionSet(null);
@@ -42,20 +46,22 @@ const TriviaScreen = ({ navigation, route }) => {
       <TriviaRound
         questionSet={questionSet}
         timeLimitMs={timeLimitMs}
-        onFinish={markRouteFinished}
+        onFinish={markRoundFinished}
         onPlayAgain={playAgain}
       />
     );
   }
   if (query.isPlayable) {
+    const isReplay = mode === 'daily' && query.data.date === lastDailyDate;
     const footer = (
       <>
         <Button
-          title={t('trivia.start')}
-          icon="play"
+          variant={isReplay ? 'outline' : 'primary'}
+          title={t(isReplay ? 'trivia.replay' : 'trivia.start')}
+          icon={isReplay ? 'refresh' : 'play'}
           onPress={() => setQuestionSet(query.consumeQuestions())}
         />
-        <Button variant="outline" {...otherModeAction} />
+        <Button variant={isReplay ? 'primary' : 'outline'} {...otherModeAction} />
       </>
     );
     return (
@@ -63,6 +69,7 @@ const TriviaScreen = ({ navigation, route }) => {
         key={mode}
         mode={mode}
         date={query.data.date}
+        isReplay={isReplay}
         timeLimitMs={timeLimitMs}
         footer={footer}
       />

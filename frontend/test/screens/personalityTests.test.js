@@ -134,3 +134,12 @@ test('a saved result opens from Profile', async () => {
 
   expect(screen.getByText(/^Tú no llegas tarde/)).toBeOnTheScreen();
 });
+
+test("closing a member's unsaved result asks first", async () => {
+  await renderTest();
+  await completePersonalityTest(1);
+
+  await pressControl('Cerrar');
+
+  expect(screen.getByText('Este resultado no quedará en tu perfil.')).toBeOnTheScreen();
+});

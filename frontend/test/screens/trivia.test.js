@@ -238,3 +238,26 @@ test('offline, the hub ends the streak after a date without a round', async () =
 
   expect(screen.getByLabelText('Racha: 0 días')).toBeVisible();
 });
+
+describe('after the daily round', () => {
+  let app;
+  beforeEach(async () => {
+    app = await renderTrivia();
+    await answerEveryQuestion();
+  });
+
+  test('its intro says that it has been played', async () => {
+    await app.restart();
+
+    expect(screen.getByText(/^Ya la has jugado/)).toBeOnTheScreen();
+  });
+
+  test("the next date's intro offers a new round", async () => {
+    jest.setSystemTime(Date.now() + DAY_MS);
+    app.backend.responses.getTriviaQuestions = { ...dailySet, date: '2027-01-09' };
+
+    await app.restart();
+
+    expect(screen.getByRole('button', { name: 'Empezar' })).toBeOnTheScreen();
+  });
+});
