@@ -8,8 +8,18 @@ const startRound = pressControl('Empezar');
 const serveQuestions = (questions) => (app) =>
   app.replaceResponse('getTriviaQuestions', { questions });
 
+const playDailyRound = async (app) => {
+  const { questions } = await guest.call('getTriviaQuestions', { mode: 'daily' });
+  await playTriviaRound(app, questions);
+};
+
 module.exports = [
   { name: 'intro', path },
+  {
+    name: 'intro-played',
+    path,
+    show: chainSteps(playDailyRound, (app) => app.restart(path)),
+  },
   { name: 'question', path, prepare: serveQuestions(SHORT_QUESTIONS), show: startRound },
   {
     name: 'wrong-answer',
@@ -27,10 +37,7 @@ module.exports = [
     name: 'summary-perfect',
     path,
     prepare: async (app) => app.signIn(await createMember()),
-    show: async (app) => {
-      const { questions } = await guest.call('getTriviaQuestions', { mode: 'daily' });
-      await playTriviaRound(app, questions);
-    },
+    show: playDailyRound,
   },
   {
     name: 'summary-guest',

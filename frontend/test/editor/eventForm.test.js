@@ -73,7 +73,7 @@ test('moveEndDate adds no end to an event without one', () => {
 test.each([
   ['scheduled', 'scheduled', ['postpone', 'cancel']],
   ['postponed', 'postponed', ['resume', 'cancel']],
-  ['cancelled', 'cancelled', ['restore']],
+  ['cancelled', 'cancelled', ['restore', 'postpone']],
   ['past', 'postponed', ['cancel']],
   ['past', 'scheduled', []],
 ])('a %s event announced as %s offers %j', (status, announcedStatus, expectedActions) => {

@@ -38,7 +38,7 @@ test('deleting a band on an upcoming lineup shows why it is refused', async () =
   await pressControl('Eliminar Yunque Negro (Madrid)');
   await pressControl('Eliminar');
 
-  expect(screen.getByText(/^Está en el cartel de un evento próximo/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Tiene eventos próximos/)).toBeOnTheScreen();
 });
 
 test('the video form recognises a pasted YouTube link', async () => {

@@ -242,7 +242,7 @@ test('offline, the hub ends the streak after a date without a round', async () =
 describe('after the daily round', () => {
   let app;
   beforeEach(async () => {
-    app = await renderTrivia();
+    app = await startRound();
     await answerEveryQuestion();
   });
 

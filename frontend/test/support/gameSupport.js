@@ -1,4 +1,6 @@
+import { PERSONALITY_TESTS } from '@estruendo/common/personalityTests';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import i18n from '../../locales';
 import { advanceTime, pressControl, settleApp } from './renderApp';
 import { TEST_ACCOUNT_ID, buildTestBand } from './testRecords';
 
@@ -40,9 +42,9 @@ export const answerEveryQuestion = async () => {
 };
 
 export const completePersonalityTest = async (optionIndex) => {
-  for (let index = 0; index < 8; index += 1) {
+  for (const { id } of PERSONALITY_TESTS.style.questions) {
     await settleApp();
-    fireEvent.press(screen.getAllByRole('radio')[optionIndex]);
+    fireEvent.press(screen.getByLabelText(i18n.t(`style.questions.${id}.options.${optionIndex}`)));
   }
   await settleApp();
 };
