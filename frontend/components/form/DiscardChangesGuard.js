@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -11,8 +11,17 @@ import ConfirmSheet from '../ui/ConfirmSheet';
 const DiscardChangesGuard = ({ hasChanges, ...sheetProps }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { key: routeKey } = useRoute();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  // A tapped notification can close this screen from under others, which would hide the sheet.
+  useEffect(() => {
+    if (blockedAction && !navigation.isFocused()) {
+      const { index, routes } = navigation.getState();
+      navigation.pop(index - routes.findIndex(({ key }) => key === routeKey));
+    }
+  }, [blockedAction, navigation, routeKey]);
 
   // After a blocked swipe, the navigator gives the focus back to the field behind the sheet.
   useEffect(() => {

@@ -16,7 +16,14 @@ const DoubleTapGuard = ({ isActive = true, style, ...props }) => {
       return () => clearTimeout(timeoutId);
     }
   }, [isActive]);
-  return <Column style={[style, isActive && !hasExpired && styles.blocked]} {...props} />;
+  // Flattening the view when the guard expires would take the focus from an input inside it.
+  return (
+    <Column
+      collapsable={false}
+      style={[style, isActive && !hasExpired && styles.blocked]}
+      {...props}
+    />
+  );
 };
 
 const styles = StyleSheet.create({

@@ -285,3 +285,18 @@ test('there is no microphone button where recognition is unavailable', async () 
   expect(screen.getByLabelText(INPUT_LABEL)).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Dictar pregunta' })).toBeNull();
 });
+
+test('a notification that would close the assistant from under another screen asks first', async () => {
+  const { adapters } = await renderAssistant({
+    listChatMessages: buildHistory(buildExchange('a', { bands: [buildTestBand()] })),
+    getBand: neverRespond,
+  });
+  await typeText(INPUT_LABEL, 'A medio escribir');
+  await pressControl(/^Yunque Negro/);
+
+  act(() => adapters.pushGateway.emitTap({ data: { route: { name: 'Tabs' } } }));
+  await settleApp();
+
+  expect(screen.getByRole('button', { name: 'Cerrar panel' })).toBeOnTheScreen();
+  expect(screen.getByLabelText(INPUT_LABEL)).toHaveDisplayValue('A medio escribir');
+});
