@@ -10,6 +10,7 @@ import IconButton from '../../components/ui/IconButton';
 import PosterText from '../../components/ui/PosterText';
 import { hasContent } from '../../components/ui/QueryState';
 import { useEditorEvent } from '../../hooks/useEditorRecords';
+import { getEditorStatus } from '../../utils/editor/eventActions';
 import { summarizeRecord } from '../../utils/editor/recordText';
 
 const EditorEventScreen = ({ navigation, route }) => {
@@ -31,7 +32,7 @@ const EditorEventScreen = ({ navigation, route }) => {
           <PosterText
             isHeading
             overline={
-              event.status === 'postponed'
+              getEditorStatus(event) === 'postponed'
                 ? t('editor.labels.previousDate', { date: overline })
                 : overline
             }

@@ -9,6 +9,7 @@ const CITIES_BY_TIME_ZONE = {
     'Tenerife',
     'Santa Cruz de Tenerife',
     'La Laguna',
+    'San Cristóbal de La Laguna',
     'Arrecife',
   ],
   'America/Tijuana': ['Mexicali', 'Ensenada'],
@@ -24,10 +25,11 @@ const findCityTimeZone = (timeZones, city) =>
       .includes(normalizeSearchText(city)),
   );
 
-/** Returns the zone of an event that moves to `{ country, city }`, or null to keep its own. */
-export const suggestTimeZone = ({ country, city }, previousLocation) => {
+/** Returns the zone of an event in `timeZone` that moves to `{ country, city }`. */
+export const suggestTimeZone = ({ country, city }, previousLocation, timeZone) => {
   const timeZones = getCountryTimeZones(country);
   const isOutdated =
-    country !== previousLocation.country || findCityTimeZone(timeZones, previousLocation.city);
-  return findCityTimeZone(timeZones, city) ?? (isOutdated ? timeZones[0] : null);
+    country !== previousLocation.country ||
+    timeZone === findCityTimeZone(timeZones, previousLocation.city);
+  return findCityTimeZone(timeZones, city) ?? (isOutdated ? timeZones[0] : timeZone);
 };

@@ -87,8 +87,8 @@ const EventFields = ({ form, record, intent }) => {
   const { control } = form;
 
   const updateTimeZone = (location, previousLocation) => {
-    const timeZone = location.country && suggestTimeZone(location, previousLocation);
-    if (timeZone) {
+    if (location.country) {
+      const timeZone = suggestTimeZone(location, previousLocation, form.getValues('timeZone'));
       form.setValue('timeZone', timeZone);
     }
   };

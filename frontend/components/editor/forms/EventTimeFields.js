@@ -1,8 +1,9 @@
+import { getEventStatus } from '@estruendo/common/events';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useToday } from '../../../hooks/useNow';
+import { useNow } from '../../../hooks/useNow';
 import { SPACING } from '../../../theme';
 import { EMPTY_WALL_TIME, getDefaultEndDate, moveEndDate } from '../../../utils/editor/eventForm';
 import FormField from '../../form/FormField';
@@ -14,12 +15,15 @@ import WallTimeField from './WallTimeField';
 // A longer city would wrap the label of a half-width field.
 const MAX_LABEL_CITY_LENGTH = 12;
 
-/** Returns whether the dates in the event form of `control` are all before today. */
+// The app cannot convert a wall time, so it assumes Pacific time, where events end last.
+const toLatestInstant = ({ date, time }) => (date && time ? `${date}T${time}:00-08:00` : null);
+
+/** Returns whether the event in the form of `control` has ended. */
 export const useHasPastDates = (control) => {
-  const today = useToday();
+  const now = useNow();
   const [startsAt, endsAt] = useWatch({ control, name: ['startsAt', 'endsAt'] });
-  const lastDate = endsAt.date ?? startsAt.date;
-  return lastDate !== null && lastDate < today;
+  const times = { startsAt: toLatestInstant(startsAt), endsAt: toLatestInstant(endsAt) };
+  return times.startsAt !== null && getEventStatus(times, now) === 'past';
 };
 
 const EventTimeFields = ({ form }) => {
