@@ -79,7 +79,7 @@ module.exports = [
     name: 'list-no-match',
     path: '/editor/event',
     show: chainSteps(fillSearchField('zzz'), ({ page }) =>
-      page.getByText('Nada coincide').waitFor(),
+      page.getByText('No hay resultados').waitFor(),
     ),
   },
   ...buildListStateScenes('list', '/editor/quote', 'listQuotes'),
