@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePushScreen } from '../../hooks/usePushScreen';
 import { SPACING, useTheme } from '../../theme';
@@ -12,6 +13,8 @@ export const BAND_IMAGE_SIZE = 52;
 
 /** `detail` follows the genres. By default a tap opens the band and `action` is its heart. */
 const BandRow = ({ band, detail = band.city, action, onPress }) => {
+  // The row is memoized, so only this subscription translates its genres again.
+  useTranslation();
   const pushScreen = usePushScreen();
   const { isLargeText, isExtraLargeText } = useTheme();
   return (

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { setPreferences } from '../../store/preferencesSlice';
 import { refuseWith } from '../support/fakeBackend';
-import { pressControl, renderApp } from '../support/renderApp';
-import { buildTestEvent } from '../support/testRecords';
+import { pressControl, renderApp, settleApp } from '../support/renderApp';
+import { buildTestBand, buildTestEvent } from '../support/testRecords';
 
 const TICKET_URL = 'https://entradas.example.com/gira';
 
@@ -90,4 +91,15 @@ test('an event without a poster has no poster button', async () => {
   await renderEvent({ imageUrl: null });
 
   expect(screen.queryByLabelText('Ver el póster entero')).toBeNull();
+});
+
+test("a mounted band row's genres follow a change of language", async () => {
+  const { services } = await renderEvent({ bands: [buildTestBand({ genres: ['classicRock'] })] });
+
+  act(() => {
+    services.store.dispatch(setPreferences({ language: 'en' }));
+  });
+  await settleApp();
+
+  expect(screen.getByText(/^Classic rock/)).toBeOnTheScreen();
 });
