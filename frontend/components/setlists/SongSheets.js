@@ -37,10 +37,18 @@ export const EditSongSheet = ({ draft, index, onClose }) => {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const { showInfo } = useToast();
+  const [initialIndex] = useState(index);
   const [removalError, setRemovalError] = useState(null);
   const song = draft.songs[index];
   const title = t('setlists.songPosition', { position: index + 1, songCount: draft.songs.length });
   useAnnouncement(title);
+
+  const cancelEdit = () => {
+    onClose();
+    if (index !== initialIndex) {
+      draft.moveSong(index, initialIndex);
+    }
+  };
 
   const removeSong = () => {
     if (draft.songs.length <= MIN_SONG_COUNT) {
@@ -64,6 +72,7 @@ export const EditSongSheet = ({ draft, index, onClose }) => {
       validateText={validateSong}
       onSubmit={(songTitle) => draft.renameSong(song, songTitle)}
       onClose={onClose}
+      onCancel={cancelEdit}
     >
       <Row isStackable>
         {MOVES.map(({ step, icon, titleKey }) => (

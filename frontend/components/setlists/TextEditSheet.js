@@ -16,6 +16,7 @@ const TextEditSheet = ({
   validateText,
   onSubmit,
   onClose,
+  onCancel = onClose,
   children,
 }) => {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ const TextEditSheet = ({
   return (
     <Sheet
       title={title}
-      action={{ title: t('actions.cancel'), onPress: onClose }}
+      action={{ title: t('actions.cancel'), onPress: onCancel }}
       onClose={text === initialText ? onClose : submitText}
     >
       <TextField

@@ -128,6 +128,16 @@ test('undo returns a removed song to its position', async () => {
   expect(getSongLabels()[1]).toBe('2. Tema 2');
 });
 
+test('"Cancelar" returns a moved song to its position', async () => {
+  await renderEditor();
+  await pressControl('2. Tema 2');
+  await pressControl('Subir');
+
+  await pressControl('Cancelar');
+
+  expect(getSongLabels()[1]).toBe('2. Tema 2');
+});
+
 test('a tap outside the sheet keeps the typed name', async () => {
   await renderEditor();
   await pressControl('1. Tema 1');
