@@ -26,7 +26,7 @@ test('an editor imports a Windows-1252 file and sees its events in Agenda', asyn
   await pressButton(page, 'Eventos');
 
   await chooseFile(page, 'Elegir archivo', buildFile(encodeWindows1252(csv)));
-  await page.getByText('Ignoramos 1 columna. Promotor').waitFor();
+  await page.getByText('Ignoramos 1 columna: Promotor').waitFor();
   assert.deepEqual(await editor.listAll('listEditorEvents', { searchText: 'Sal Otoño' }), []);
   await pressButton(page, 'Importar 2 eventos');
   await page.getByText('2 eventos importados').waitFor();

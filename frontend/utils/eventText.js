@@ -8,7 +8,7 @@ const MAX_LISTED_BAND_COUNT = 3;
 const MAX_ONE_NIGHT_DURATION_MS = 18 * HOUR_MS;
 
 // A concert that ends after midnight is still one date.
-const lastsSeveralDays = ({ startsAt, endsAt }) =>
+export const lastsSeveralDays = ({ startsAt, endsAt }) =>
   Date.parse(endsAt) - Date.parse(startsAt) > MAX_ONE_NIGHT_DURATION_MS;
 
 const isSameMonth = (firstDate, lastDate) => firstDate.slice(0, 7) === lastDate.slice(0, 7);
@@ -16,15 +16,20 @@ const isSameMonth = (firstDate, lastDate) => firstDate.slice(0, 7) === lastDate.
 export const formatEventTime = (event) =>
   formatAtOffset(event.startsAt, event.startOffsetMinutes, 'time');
 
+/** Returns "5–7 feb". `lastFormatName` is the date format of the last day. */
+export const formatEventDateRange = (event, lastFormatName) => {
+  const { firstDate, lastDate } = getEventDates(event);
+  const firstFormatName = isSameMonth(firstDate, lastDate) ? 'day' : 'shortDayMonth';
+  return `${formatDate(firstDate, firstFormatName)}–${formatDate(lastDate, lastFormatName)}`;
+};
+
 /** Returns "Sáb 9 ene · 21:00", or "5–7 feb" for a festival. */
 export const formatShortEventDate = (event) => {
-  const { firstDate, lastDate } = getEventDates(event);
   if (lastsSeveralDays(event)) {
-    const firstFormat = isSameMonth(firstDate, lastDate) ? 'day' : 'shortDayMonth';
-    return `${formatDate(firstDate, firstFormat)}–${formatDate(lastDate, 'shortDayMonth')}`;
+    return formatEventDateRange(event, 'shortDayMonth');
   }
   return joinDetails(
-    formatDate(firstDate, 'shortWeekday'),
+    formatDate(getEventDates(event).firstDate, 'shortWeekday'),
     event.status === 'scheduled' && formatEventTime(event),
   );
 };

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getFeedState, listAttentionItems } from '../../utils/editor/attentionItems';
 import Card from '../ui/Card';
-import ErrorNotice from '../ui/ErrorNotice';
 import Notice from '../ui/Notice';
 import Section from '../ui/Section';
 import Skeleton, { SkeletonRows } from '../ui/Skeleton';
@@ -30,7 +29,9 @@ const AttentionList = ({ query }) => {
   return (
     <Section title={t('editor.attention.title')}>
       {hasError && (
-        <ErrorNotice
+        <Notice
+          icon="alert-circle"
+          color="danger"
           message={t('editor.attention.loadFailed')}
           action={{ title: t('actions.retry'), onPress: query.refetch }}
         />

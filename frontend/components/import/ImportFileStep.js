@@ -1,5 +1,6 @@
 import { IMPORT_COLUMNS } from '@estruendo/common/importColumns';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../utils/catalogueText';
 import { IMPORT_LIMITS } from '../../utils/editor/importProblems';
 import { RECORD_ARTWORK } from '../editor/recordArtwork';
 import AppText from '../ui/AppText';
@@ -29,7 +30,7 @@ const ColumnGroup = ({ title, columns, isRequired }) => {
           {title}
         </AppText>
         <AppText variant={isRequired ? 'title' : 'body'}>
-          {columns.map((column) => column[i18n.language]).join(', ')}
+          {joinDetails(...columns.map((column) => column[i18n.language]))}
         </AppText>
       </Column>
     )

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RADII, SPACING, createUseStyles } from '../../theme';
+import { RADII, SPACING, createUseStyles, useTheme } from '../../theme';
 import AppText from '../ui/AppText';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
@@ -11,6 +11,7 @@ const COUNT_COLORS = { created: 'success', existing: 'textPrimary', problems: 'd
 const ImportGroupTabs = ({ groups, value, onChange }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <Row isStackable role="tablist" gap="sm">
       {Object.entries(groups).map(([name, { length: count }]) => {
@@ -22,7 +23,11 @@ const ImportGroupTabs = ({ groups, value, onChange }) => {
               label={`${count} ${title}`}
               aria-selected={name === value}
               onPress={() => onChange(name)}
-              style={[styles.tab, name === value && styles.selectedTab]}
+              style={[
+                styles.tab,
+                isLargeText && styles.inlineTab,
+                name === value && styles.selectedTab,
+              ]}
             >
               <AppText variant="headline" color={count > 0 ? COUNT_COLORS[name] : 'textSecondary'}>
                 {count}
@@ -44,6 +49,13 @@ const useStyles = createUseStyles((colors) => ({
     borderColor: colors.surface,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
+  },
+  inlineTab: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
   },
   selectedTab: { borderColor: colors.accent, backgroundColor: colors.surfaceSelected },
 }));

@@ -72,8 +72,10 @@ const ImportPreview = ({ recordType, csvImport }) => {
       {preview.ignoredColumns.length > 0 && (
         <Notice
           icon="eye-off-outline"
-          title={t('csvImport.preview.ignoredColumns', { count: preview.ignoredColumns.length })}
-          message={preview.ignoredColumns.slice(0, MAX_LISTED_COLUMN_COUNT).join(', ')}
+          message={t('csvImport.preview.ignoredColumns', {
+            count: preview.ignoredColumns.length,
+            names: preview.ignoredColumns.slice(0, MAX_LISTED_COLUMN_COUNT).join(', '),
+          })}
         />
       )}
       {recordType === 'event' && mainGroup === 'created' && (

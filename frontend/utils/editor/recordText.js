@@ -3,7 +3,7 @@ import { OPTION_LETTERS } from '@estruendo/common/trivia';
 import i18n from '../../locales';
 import { formatGenres, formatLocation, joinDetails } from '../catalogueText';
 import { formatAtOffset, formatDate, formatInstant } from '../dates';
-import { formatEventTime } from '../eventText';
+import { formatEventDateRange, formatEventTime, lastsSeveralDays } from '../eventText';
 import { getEditorStatus } from './eventActions';
 
 const STATUS_COLORS = { postponed: 'warning', cancelled: 'danger' };
@@ -15,7 +15,9 @@ export const formatTimeZone = (timeZone) => getTimeZoneName(timeZone, i18n.langu
 
 const summarizeEvent = (event) => {
   const status = getEditorStatus(event);
-  const date = formatAtOffset(event.startsAt, event.startOffsetMinutes, 'shortDate');
+  const date = lastsSeveralDays(event)
+    ? formatEventDateRange(event, 'shortDate')
+    : formatAtOffset(event.startsAt, event.startOffsetMinutes, 'shortDate');
   return {
     image: { imageUrl: event.imageUrl, recordId: event.id },
     overline: joinDetails(date, status === 'scheduled' && formatEventTime(event)),

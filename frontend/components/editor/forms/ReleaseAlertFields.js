@@ -12,11 +12,15 @@ import { RECORD_ARTWORK } from '../recordArtwork';
 import BandsField from './BandsField';
 import RecordTextField from './RecordTextField';
 
-const ReleasePreview = ({ control }) => {
+const ReleasePreview = ({ control, record }) => {
   const { t } = useTranslation();
   const [[band], title, date] = useWatch({ control, name: ['band', 'title', 'releaseDate'] });
+  const image =
+    record && record.bandId === band?.id
+      ? { imageUrl: record.bandImageUrl, recordId: record.bandId }
+      : { artwork: RECORD_ARTWORK.releaseAlert };
   return (
-    <Poster image={{ artwork: RECORD_ARTWORK.releaseAlert }} minHeight={240}>
+    <Poster image={image} minHeight={240}>
       <PosterText
         overline={t('editor.preview.release')}
         title={title.trim() || t('editor.preview.noTitle')}
@@ -44,7 +48,7 @@ const ReleaseAlertFields = ({ form: { control }, record }) => {
         label={t('editor.fields.releaseDate')}
       />
       <AudienceNote text={t(record ? 'editor.audience.release' : 'editor.audience.newRelease')} />
-      <ReleasePreview control={control} />
+      <ReleasePreview control={control} record={record} />
     </>
   );
 };

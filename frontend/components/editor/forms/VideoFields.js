@@ -15,13 +15,14 @@ import { RECORD_ARTWORK } from '../recordArtwork';
 import BandsField from './BandsField';
 import RecordTextField from './RecordTextField';
 
-const VideoPreview = ({ control }) => {
+const VideoPreview = ({ control, record }) => {
   const { t } = useTranslation();
   const [link, title] = useWatch({ control, name: ['videoId', 'title'] });
   const videoId = parseVideoIdOrUrl(link.trim());
   const imageUrl = videoId && buildYouTubeThumbnailUrl(videoId);
+  const placeholder = record ? { recordId: record.id } : { artwork: RECORD_ARTWORK.video };
   return (
-    <Poster image={{ imageUrl, artwork: RECORD_ARTWORK.video }} minHeight={190} fadeHeight={40}>
+    <Poster image={{ imageUrl, ...placeholder }} minHeight={190} fadeHeight={40}>
       <PosterText
         overline={t(videoId ? 'editor.preview.validLink' : 'editor.preview.title')}
         title={title.trim() || t(videoId ? 'editor.preview.noTitle' : 'editor.preview.noLink')}
@@ -32,13 +33,13 @@ const VideoPreview = ({ control }) => {
   );
 };
 
-const VideoFields = ({ form: { control } }) => {
+const VideoFields = ({ form: { control }, record }) => {
   const { t } = useTranslation();
   return (
     <>
       <RecordTextField control={control} name="videoId" isLink placeholder="https://youtu.be/…" />
       <RecordTextField control={control} name="title" characterLimit={MAX_VIDEO_TITLE_LENGTH} />
-      <VideoPreview control={control} />
+      <VideoPreview control={control} record={record} />
       <Section title={t('editor.labels.optionalSection')} />
       <BandsField control={control} name="band" isSingle />
       <RecordTextField
