@@ -22,7 +22,8 @@ export const COLORS = {
     surface: '#1C1B1F',
     surfaceRaised: '#28262C',
     surfaceSelected: '#33204A',
-    skeleton: 'rgba(235, 225, 255, 0.1)',
+    // Looks like surfaceRaised on the background, and also suits the header gradient.
+    surfaceTint: 'rgba(235, 225, 255, 0.1)',
     headerGradient: '#4C1E6E',
     textPrimary: '#FFFFFF',
     textSecondary: '#B3B3B3',
@@ -37,7 +38,7 @@ export const COLORS = {
     surface: '#FFFFFF',
     surfaceRaised: '#ECE8E4',
     surfaceSelected: '#EFE0FA',
-    skeleton: 'rgba(60, 40, 20, 0.09)',
+    surfaceTint: 'rgba(60, 40, 20, 0.09)',
     headerGradient: '#EFE0FA',
     textPrimary: '#17141A',
     textSecondary: '#5A5560',

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   summary: {
     flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: SPACING.md,
     paddingVertical: 6,
   },

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { usePushPermission } from '../../hooks/usePushPermission';
-import { useTheme } from '../../theme';
 import Card from '../ui/Card';
 import ListRow from '../ui/ListRow';
 
 /** Leads to the system's prompt or settings while the phone may not show notifications. */
 const PermissionCard = () => {
   const { t } = useTranslation();
-  const { isExtraLargeText } = useTheme();
   const { permission, requestPermission, openSystemSettings } = usePushPermission();
   const rowProps = {
     undetermined: { icon: 'notifications-outline', color: 'accent', onPress: requestPermission },
@@ -19,7 +17,7 @@ const PermissionCard = () => {
       <Card isList>
         <ListRow
           title={t(`notificationSettings.${permission}.title`)}
-          detail={!isExtraLargeText && t(`notificationSettings.${permission}.detail`)}
+          detail={t(`notificationSettings.${permission}.detail`)}
           {...rowProps}
         />
       </Card>

@@ -4,6 +4,7 @@ import { useNow } from '../../hooks/useNow';
 import BandRow from '../bands/BandRow';
 import EventRow from '../events/EventRow';
 import NewsRow from '../news/NewsRow';
+import Button from '../ui/Button';
 import Column from '../ui/Column';
 import Grid from '../ui/Grid';
 import Section from '../ui/Section';
@@ -24,8 +25,9 @@ const ResultSection = ({ title, records, Layout = Column, renderRecord }) => {
     onPress: () => setIsExpanded(true),
   };
   return (
-    <Section title={title} action={visibleRecords.length < records.length ? action : undefined}>
+    <Section title={title}>
       <Layout>{visibleRecords.map(renderRecord)}</Layout>
+      {visibleRecords.length < records.length && <Button variant="subtle" isCompact {...action} />}
     </Section>
   );
 };

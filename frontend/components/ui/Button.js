@@ -56,6 +56,7 @@ const Button = ({
         styles.button,
         !isCompact && styles.regular,
         isExtraLargeText && styles.narrowPadding,
+        isExtraLargeText && isLoading && styles.stacked,
         isDisabled && variant !== 'text' ? styles.subtle : styles[variant],
         style,
       ]}
@@ -89,11 +90,12 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: RADII.pill,
   },
   narrowPadding: { paddingHorizontal: SPACING.sm, borderRadius: RADII.card },
+  stacked: { flexDirection: 'column' },
   title: { minWidth: 0 },
   regular: { minHeight: MIN_HEIGHTS.button },
   primary: { backgroundColor: colors.accentFill },
   outline: { borderWidth: 1, borderColor: colors.outline },
-  subtle: { backgroundColor: colors.surfaceRaised },
+  subtle: { backgroundColor: colors.surfaceTint },
   text: { paddingHorizontal: 0 },
   danger: { borderWidth: 1, borderColor: colors.danger },
 }));

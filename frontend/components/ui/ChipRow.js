@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING, SPACING, useTheme } from '../../theme';
 
 // The fade shows that the line continues, also when a chip ends at the screen's edge.
-const FADE_WIDTH = 32;
+const FADE_WIDTH = SCREEN_PADDING;
 
 /** Chips wrap. With `isScrollable` they stay on one edge-to-edge line, except at large text. */
 const ChipRow = ({ isScrollable = false, children }) => {
@@ -34,7 +34,7 @@ const ChipRow = ({ isScrollable = false, children }) => {
 const styles = StyleSheet.create({
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, maxWidth: '100%' },
   frame: { marginHorizontal: -SCREEN_PADDING },
-  line: { gap: SPACING.sm, paddingLeft: SCREEN_PADDING, paddingRight: FADE_WIDTH },
+  line: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING },
   fade: {
     position: 'absolute',
     top: 0,

@@ -38,7 +38,7 @@ const IconButton = ({
 
 const useStyles = createUseStyles((colors) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
-  raised: { backgroundColor: colors.surfaceRaised },
+  raised: { backgroundColor: colors.surfaceTint },
   primary: { backgroundColor: colors.accentFill },
   overlay: { backgroundColor: colors.scrim },
   disabled: { opacity: 0.4 },

@@ -11,13 +11,17 @@ import Row from './Row';
 /** An announced, inline message. `color` tints its icon or bar; `action` is a text Button's props. */
 const Notice = ({ icon, color = 'warning', title, message, action }) => {
   const styles = useStyles();
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, isExtraLargeText } = useTheme();
   useAnnouncement(useIsFocused() && [title, message].filter(Boolean).join('. '));
   return (
     <Row
       isStackable
       gap="sm"
-      style={[styles.notice, isLargeText && [styles.colorBar, { borderColor: colors[color] }]]}
+      style={[
+        styles.notice,
+        isLargeText && [styles.colorBar, { borderColor: colors[color] }],
+        isExtraLargeText && styles.wide,
+      ]}
     >
       {!isLargeText && <Icon name={icon} size={20} color={color} />}
       <Column isFlexible>
@@ -52,7 +56,8 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.surfaceRaised,
   },
   colorBar: { borderLeftWidth: SPACING.xs, paddingLeft: SPACING.sm },
-  stackedAction: { alignSelf: 'flex-start' },
+  wide: { marginHorizontal: -SPACING.md },
+  stackedAction: { alignSelf: 'flex-start', marginTop: -SPACING.lg, marginBottom: SPACING.xs },
   text: { paddingVertical: SPACING.md },
   title: { fontFamily: FONTS.bold },
 }));

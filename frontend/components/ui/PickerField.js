@@ -18,7 +18,7 @@ const PickerField = ({ label, valueText, icon = 'chevron-down', error, hint, onP
           <AppText color={valueText ? 'textPrimary' : 'textSecondary'} style={styles.value}>
             {text}
           </AppText>
-          {!isExtraLargeText && <Icon name={icon} size={18 * iconScale} />}
+          {!(isExtraLargeText && valueText) && <Icon name={icon} size={18 * iconScale} />}
         </FieldFrame>
       </Touchable>
     </Field>

@@ -90,7 +90,7 @@ export const SkeletonRows = ({ rowCount, ...rowProps }) =>
 
 const useStyles = createUseStyles((colors) => ({
   skeleton: { gap: SPACING.lg, paddingTop: SPACING.xs },
-  block: { backgroundColor: colors.skeleton },
+  block: { backgroundColor: colors.surfaceTint },
 }));
 
 export default Skeleton;

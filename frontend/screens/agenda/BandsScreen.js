@@ -28,7 +28,11 @@ const GroupedBandRow = ({ band, previousBand }) => {
   return (
     <>
       {startsCountry && (
-        <AppText variant="headline" role="heading" style={previousBand && styles.country}>
+        <AppText
+          variant="headline"
+          role="heading"
+          style={previousBand ? styles.country : styles.firstCountry}
+        >
           {formatCountry(band.country)}
         </AppText>
       )}
@@ -37,7 +41,7 @@ const GroupedBandRow = ({ band, previousBand }) => {
           variant="overline"
           color="accent"
           role="heading"
-          style={[styles.city, isLargeText && styles.largeCity]}
+          style={[styles.city, isLargeText && styles.largeCity, startsCountry && styles.firstCity]}
         >
           {band.city}
         </AppText>
@@ -128,6 +132,8 @@ const BandsScreen = () => {
 
 const styles = StyleSheet.create({
   country: { paddingTop: SPACING.xl },
+  firstCountry: { paddingTop: SPACING.sm },
+  firstCity: { paddingTop: SPACING.sm },
   city: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   largeCity: { paddingTop: SPACING.xl, marginBottom: -SPACING.lg },
 });

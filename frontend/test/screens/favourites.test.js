@@ -109,20 +109,20 @@ test('a refused favourite shows its message and deselects its button', async () 
   expect(screen.getByRole('button', { name: ADD_LABEL })).toBeVisible();
 });
 
-test('"Solo favoritos" asks the server for the favourites', async () => {
+test('"Favoritos" asks the server for the favourites', async () => {
   const { backend } = await renderFavourites('agenda');
 
-  await pressControl('Solo favoritos', 'checkbox');
+  await pressControl('Favoritos', 'checkbox');
 
   expect(backend.getInputs('listEvents')).toEqual([{}, { favouritesOnly: true }]);
 });
 
-test('offline, "Solo favoritos" lists the events of favourite bands and pending favourites', async () => {
+test('offline, "Favoritos" lists the events of favourite bands and pending favourites', async () => {
   const app = await renderFavourites('agenda', { bands: events[3].bands });
   await app.setOnline(false);
   await pressControl(ADD_LABEL);
 
-  await pressControl('Solo favoritos', 'checkbox');
+  await pressControl('Favoritos', 'checkbox');
 
   const labels = screen.getAllByLabelText(/^Fecha \d/).map((row) => row.props.accessibilityLabel);
   expect(labels).toEqual([expect.stringMatching(/^Fecha 1/), expect.stringMatching(/^Fecha 3/)]);
@@ -186,7 +186,7 @@ test('the empty list of events leads to the Agenda', async () => {
   expect(screen.getByRole('heading', { name: 'Agenda' })).toBeOnTheScreen();
 });
 
-test('"Solo favoritos" omits an event that only an older cached list has', async () => {
+test('"Favoritos" omits an event that only an older cached list has', async () => {
   const listEvents = ({ favouritesOnly }) => buildPage(favouritesOnly ? [events[3]] : events);
   await renderFavourites(
     'agenda',
@@ -194,14 +194,14 @@ test('"Solo favoritos" omits an event that only an older cached list has', async
     { listEvents },
   );
 
-  await pressControl('Solo favoritos', 'checkbox');
+  await pressControl('Favoritos', 'checkbox');
 
   expect(screen.getByLabelText(/^Fecha \d/)).toHaveTextContent(/Fecha 3/);
 });
 
-test('an accepted favourite refreshes the open "Solo favoritos" list', async () => {
+test('an accepted favourite refreshes the open "Favoritos" list', async () => {
   const { backend } = await renderFavourites('agenda', { bands: events[1].bands });
-  await pressControl('Solo favoritos', 'checkbox');
+  await pressControl('Favoritos', 'checkbox');
 
   await pressControl(ADD_LABEL);
 

@@ -22,7 +22,7 @@ const renderAgenda = (push) =>
 
 test.each([
   [/^Conciertos,/, { notifyConcerts: false }],
-  [/^Lanzamientos/, { notifyReleases: false }],
+  [/^Discos nuevos/, { notifyReleases: false }],
   [/^Trivia/, { notifyTrivia: false }],
   [/^En mi ciudad, Conciertos nuevos en Bilbao/, { notifyCityConcerts: true }],
 ])('the toggle %s sends only %j', async (name, expectedInput) => {
