@@ -70,7 +70,7 @@ const Chat = () => {
       {hasHistory || hasPendingQuestions ? (
         <ChatHistory
           chat={chat}
-          footer={isLargeText && !hasPendingQuestions && status}
+          footer={isLargeText && (hasText || !hasPendingQuestions) && status}
           onEditQuestion={editQuestion}
         />
       ) : (

@@ -60,6 +60,7 @@ const ChatComposer = ({ text, canSend, onChangeText, onSend, children }) => {
             label={t('assistant.inputLabel')}
             placeholder={isLargeText ? t('assistant.shortPlaceholder') : placeholder}
             value={text}
+            selection={isListening ? { start: text.length } : undefined}
             onChangeText={changeText}
             enterKeyHint="send"
             submitBehavior="submit"

@@ -71,7 +71,11 @@ const Contender = ({ band, isSelected, versusTop, onSelect }) => {
             {formatCountry(band.country)}
           </AppText>
         </Poster>
-        {isSelected && <View style={styles.selection} />}
+        {isSelected && (
+          <View style={styles.selection}>
+            <View style={styles.selectionGap} />
+          </View>
+        )}
       </Touchable>
     </Column>
   );
@@ -116,8 +120,15 @@ const useStyles = createUseStyles((colors) => ({
     position: 'absolute',
     inset: 0,
     borderWidth: 3,
-    borderColor: colors.onArtworkAccent,
+    borderColor: colors.accent,
     borderRadius: RADII.card,
+  },
+  // Separates the selection's border from artwork of its own colour.
+  selectionGap: {
+    flex: 1,
+    borderWidth: 2,
+    borderColor: colors.background,
+    borderRadius: RADII.card - 3,
   },
   versus: {
     zIndex: 1,

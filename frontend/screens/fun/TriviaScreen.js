@@ -53,15 +53,15 @@ const TriviaScreen = ({ navigation, route }) => {
   }
   if (query.isPlayable) {
     const isReplay = mode === 'daily' && query.data.date === lastDailyDate;
+    const startAction = {
+      title: t(isReplay ? 'trivia.replay' : 'trivia.start'),
+      icon: isReplay ? 'refresh' : 'play',
+      onPress: () => setQuestionSet(query.consumeQuestions()),
+    };
     const footer = (
       <>
-        <Button
-          variant={isReplay ? 'outline' : 'primary'}
-          title={t(isReplay ? 'trivia.replay' : 'trivia.start')}
-          icon={isReplay ? 'refresh' : 'play'}
-          onPress={() => setQuestionSet(query.consumeQuestions())}
-        />
-        <Button variant={isReplay ? 'primary' : 'outline'} {...otherModeAction} />
+        <Button {...(isReplay ? otherModeAction : startAction)} />
+        <Button variant="outline" {...(isReplay ? startAction : otherModeAction)} />
       </>
     );
     return (
