@@ -80,7 +80,7 @@ module.exports = [
   },
   {
     name: 'event-loading',
-    path: `/events/${TOUR_EVENT_ID}`,
+    path: '/events/uncached',
     prepare: (app) => app.delayOperation('getEvent'),
   },
 ];
