@@ -1,7 +1,9 @@
 const assert = require('node:assert/strict');
 const { test } = require('node:test');
 const { setTimeout: sleep } = require('node:timers/promises');
+const { createMember } = require('./support/backend');
 const { fillTextFields, getButton, pressButton } = require('./support/editorActions');
+const { openApp } = require('./support/openApp');
 const { openConsole } = require('./support/openConsole');
 
 const EVENT_PATH = '/editor/events/gira-hierro-y-ceniza';
@@ -53,4 +55,28 @@ test('a double tap on "Editar evento" leaves the form open', async (testContext)
   await waitForIdle();
 
   assert.ok(await getButton(page, 'Guardar cambios').isVisible());
+});
+
+test("a double tap on a lineup's chip removes one band", async (testContext) => {
+  const { page, waitForIdle } = await openConsole(testContext, EVENT_PATH);
+  await pressButton(page, 'Editar evento');
+
+  await doubleTapControl(getButton(page, 'Quitar Yunque Negro'));
+  await waitForIdle();
+
+  assert.ok(await getButton(page, 'Quitar Las Furias').isVisible());
+});
+
+test('a double tap on a heart in Profile removes one favourite', async (testContext) => {
+  const account = await createMember({ displayName: 'riff_norte' });
+  for (const targetId of ['gira-hierro-y-ceniza', 'cumbre-de-acero']) {
+    await account.call('toggleFavourite', { targetType: 'event', targetId, isFavourite: true });
+  }
+  const { page, waitForIdle } = await openApp(testContext, { account, path: '/profile' });
+  const favouriteButtons = page.getByRole('button', { name: /^Quitar .* de favoritos$/ });
+
+  await doubleTapControl(favouriteButtons.first());
+  await waitForIdle();
+
+  assert.equal(await favouriteButtons.count(), 1);
 });

@@ -6,6 +6,7 @@ import TriviaIntro from '../../components/trivia/TriviaIntro';
 import TriviaRound from '../../components/trivia/TriviaRound';
 import Button from '../../components/ui/Button';
 import HeroStateScreen from '../../components/ui/HeroStateScreen';
+import { useBlockTouches } from '../../hooks/useBlockTouches';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePreference } from '../../hooks/usePreference';
 import { useTriviaQuestions } from '../../hooks/useTrivia';
@@ -15,6 +16,7 @@ const EXTENDED_TIME_LIMIT_MS = 60 * SECOND_MS;
 
 const TriviaScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
+  const blockTouches = useBlockTouches();
   const isOffline = useIsOffline();
   const [isTimerExtended] = usePreference('isTriviaTimerExtended');
   const [lastDailyDate, setLastDailyDate] = usePreference('lastDailyTriviaDate');
@@ -32,12 +34,17 @@ const TriviaScreen = ({ navigation, route }) => {
     navigation.setParams({ isFinished: true });
   };
   const playAgain = () => {
+    blockTouches();
     navigation.replaceParams({ mode: 'random' });
     setQuestionSet(null);
   };
+  const switchMode = () => {
+    blockTouches();
+    navigation.setParams({ mode: otherMode });
+  };
   const otherModeAction = {
     title: t(`trivia.modes.${otherMode}.action`),
-    onPress: () => navigation.setParams({ mode: otherMode }),
+    onPress: switchMode,
   };
   const gameTitle = t('games.tiles.trivia');
 
