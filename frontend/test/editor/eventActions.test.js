@@ -4,6 +4,7 @@ import {
   openPicker,
   pickCountry,
   pickDateTime,
+  refuseField,
   renderConsoleWithPickers,
 } from '../support/editorSteps';
 import { refuseWith } from '../support/fakeBackend';
@@ -105,6 +106,18 @@ test('duplicating an event creates the next date under another id', async () => 
       startsAt: '2027-03-06T21:00',
     },
   ]);
+});
+
+test('another venue clears the error of an event that is already published', async () => {
+  await renderEventActions({}, { saveEvent: refuseField('startsAt', 'duplicateEvent') });
+  await pressControl(/^Duplicar/);
+  await pickDateTime('Fecha', '2027-03-05');
+  await pressControl('Publicar evento');
+  expect(screen.getByText(/^Este evento ya está publicado/)).toBeOnTheScreen();
+
+  await typeText('Sala', 'Nave Sur');
+
+  expect(screen.queryByText(/^Este evento ya está publicado/)).toBeNull();
 });
 
 test('publishing a duplicate returns to the list, not to the original', async () => {

@@ -19,10 +19,11 @@ import Section from '../../ui/Section';
 import SwitchRow from '../../ui/SwitchRow';
 import AudienceNote from '../AudienceNote';
 import BandsField from './BandsField';
-import EventTimeFields, { useHasPastDates } from './EventTimeFields';
+import EventTimeFields from './EventTimeFields';
 import ImageField from './ImageField';
 import LocationFields from './LocationFields';
 import RecordTextField from './RecordTextField';
+import { useHasPastDates } from './useHasPastDates';
 
 const KindChips = ({ value, onChange }) => {
   const { t } = useTranslation();

@@ -1,43 +1,38 @@
-import { getEventStatus } from '@estruendo/common/events';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useNow } from '../../../hooks/useNow';
 import { SPACING } from '../../../theme';
 import { EMPTY_WALL_TIME, getDefaultEndDate, moveEndDate } from '../../../utils/editor/eventForm';
 import FormField from '../../form/FormField';
 import Button from '../../ui/Button';
 import Notice from '../../ui/Notice';
 import TimeZoneField from './TimeZoneField';
+import { useHasPastDates } from './useHasPastDates';
 import WallTimeField from './WallTimeField';
 
 // A longer city would wrap the label of a half-width field.
 const MAX_LABEL_CITY_LENGTH = 12;
 
-// The app cannot convert a wall time, so it assumes Pacific time, where events end last.
-const toLatestInstant = ({ date, time }) => (date && time ? `${date}T${time}:00-08:00` : null);
-
-/** Returns whether the event in the form of `control` has ended. */
-export const useHasPastDates = (control) => {
-  const now = useNow();
-  const [startsAt, endsAt] = useWatch({ control, name: ['startsAt', 'endsAt'] });
-  const times = { startsAt: toLatestInstant(startsAt), endsAt: toLatestInstant(endsAt) };
-  return times.startsAt !== null && getEventStatus(times, now) === 'past';
-};
-
 const EventTimeFields = ({ form }) => {
   const { t } = useTranslation();
-  const { control, setValue, clearErrors } = form;
+  const { control, setValue, clearErrors, getFieldState } = form;
   const [isEndRequested, setIsEndRequested] = useState(false);
-  const [kind, city, startsAt, endsAt] = useWatch({
+  const [kind, name, venue, city, startsAt, endsAt] = useWatch({
     control,
-    name: ['kind', 'city', 'startsAt', 'endsAt'],
+    name: ['kind', 'name', 'venue', 'city', 'startsAt', 'endsAt'],
   });
   const hasPastDates = useHasPastDates(control);
   const hasEnd = endsAt.time !== null;
   const isEndVisible = hasEnd || isEndRequested || kind === 'festival';
   const isCityInLabel = city.trim() !== '' && city.length <= MAX_LABEL_CITY_LENGTH;
+
+  // This error is shown under the date, but another name, venue or city also resolves it.
+  useEffect(() => {
+    if (getFieldState('startsAt').error?.type === 'duplicateEvent') {
+      clearErrors('startsAt');
+    }
+  }, [name, venue, city, getFieldState, clearErrors]);
 
   const setEnd = (value) => {
     setValue('endsAt', value, { shouldDirty: true });
