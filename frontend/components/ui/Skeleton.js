@@ -59,24 +59,26 @@ export const SkeletonLines = ({ lineCount }) => {
 const SkeletonRow = ({ imageSize = 80, lineCount = 3, isRound = false, isImageLast = false }) => {
   const { isLargeText } = useTheme();
   const lines = <SkeletonLines lineCount={lineCount} />;
+  const image = (
+    <SkeletonBlock
+      width={imageSize}
+      height={imageSize}
+      radius={isRound ? imageSize / 2 : RADII.image}
+    />
+  );
   // As in the real rows, a large image moves above large text and a small one gives way to it.
   if (isLargeText) {
+    const wideImage = <SkeletonBlock height={STACKED_IMAGE_HEIGHT} radius={RADII.image} />;
     return (
       <Column gap="md">
-        {imageSize >= MIN_STACKED_IMAGE_SIZE && !isRound && (
-          <SkeletonBlock height={STACKED_IMAGE_HEIGHT} radius={RADII.image} />
-        )}
+        {imageSize >= MIN_STACKED_IMAGE_SIZE && (isRound ? image : wideImage)}
         {lines}
       </Column>
     );
   }
   return (
     <Row style={isImageLast && { flexDirection: 'row-reverse' }}>
-      <SkeletonBlock
-        width={imageSize}
-        height={imageSize}
-        radius={isRound ? imageSize / 2 : RADII.image}
-      />
+      {image}
       <Column isFlexible gap="sm">
         {lines}
       </Column>
