@@ -37,6 +37,12 @@ module.exports = [
     prepare: serveQuote(LONG_QUOTE),
     show: goOfflineWhenIdle,
   },
+  {
+    name: 'quote-scrolled',
+    path: '/quote',
+    prepare: serveQuote(LONG_QUOTE),
+    show: ({ page }) => page.getByRole('button', { name: 'Compartir' }).scrollIntoViewIfNeeded(),
+  },
   { name: 'quote-empty', path: '/quote', prepare: serveQuote(null) },
   { name: 'quote-loading', path: '/quote', prepare: (app) => app.delayOperation('getQuote') },
   { name: 'quote-error', path: '/quote', prepare: (app) => app.failOperation('getQuote') },

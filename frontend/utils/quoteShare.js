@@ -15,13 +15,16 @@ const DAILY_ARTWORK = [
   'forest-teal',
 ];
 
+export const getQuoteArtwork = (date) =>
+  DAILY_ARTWORK[Math.abs(Date.parse(date) / DAY_MS) % DAILY_ARTWORK.length];
+
 /** Returns the `{ message, card }` that shares `quote`. */
 export const buildQuoteShare = ({ text, attribution, date }) => {
   const title = i18n.t('quote.text', { text });
   return {
     message: i18n.t('quote.shareMessage', { title, attribution }),
     card: {
-      image: { artwork: DAILY_ARTWORK[Math.abs(Date.parse(date) / DAY_MS) % DAILY_ARTWORK.length] },
+      image: { artwork: getQuoteArtwork(date) },
       overline: joinDetails(i18n.t('games.tiles.quote'), formatDate(date, 'dayMonth')),
       title,
       titleVariant: text.length > MAX_LARGE_QUOTE_LENGTH ? 'quote' : 'largeQuote',

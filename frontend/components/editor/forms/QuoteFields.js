@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEditorDashboard } from '../../../hooks/useEditorRecords';
 import { formatDate } from '../../../utils/dates';
+import { getQuoteArtwork } from '../../../utils/quoteShare';
 import DateTimeField from '../../form/DateTimeField';
 import FormField from '../../form/FormField';
 import FormTextField from '../../form/FormTextField';
@@ -42,12 +43,15 @@ const QuoteDateField = ({ value, onChange, error }) => {
 
 const QuotePreview = ({ control }) => {
   const { t } = useTranslation();
-  const [text, attribution] = useWatch({ control, name: ['text', 'attribution'] });
+  const [text, attribution, date] = useWatch({ control, name: ['text', 'attribution', 'date'] });
   return (
-    <Poster image={{ artwork: RECORD_ARTWORK.quote }} minHeight={200}>
+    <Poster
+      image={{ artwork: date ? getQuoteArtwork(date) : RECORD_ARTWORK.quote }}
+      minHeight={200}
+    >
       <PosterText
         overline={t('editor.preview.title')}
-        title={text.trim() || t('editor.preview.noQuote')}
+        title={text.trim() ? t('quote.text', { text: text.trim() }) : t('editor.preview.noQuote')}
         titleVariant="quote"
         detail={attribution.trim()}
       />
