@@ -7,11 +7,11 @@ import { summarizeRecord } from '../../utils/editor/recordText';
 import AppText from '../ui/AppText';
 import Artwork from '../ui/Artwork';
 import Badge from '../ui/Badge';
+import CardListSkeleton from '../ui/CardListSkeleton';
 import Column from '../ui/Column';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import Touchable from '../ui/Touchable';
-import CardListSkeleton from './CardListSkeleton';
 
 const IMAGE_SIZE = 72;
 const TEXT_RECORD_TYPES = ['triviaQuestion', 'quote'];

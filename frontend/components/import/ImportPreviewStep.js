@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getImportErrorMessage, isRetriableError } from '../../utils/editor/importProblems';
-import CardListSkeleton from '../editor/CardListSkeleton';
 import AppText from '../ui/AppText';
+import CardListSkeleton from '../ui/CardListSkeleton';
 import ScrollContent from '../ui/ScrollContent';
 import StateView from '../ui/StateView';
 import ImportPreview from './ImportPreview';

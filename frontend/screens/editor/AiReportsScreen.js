@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AiReportCard from '../../components/editor/AiReportCard';
-import CardListSkeleton from '../../components/editor/CardListSkeleton';
 import AppText from '../../components/ui/AppText';
+import CardListSkeleton from '../../components/ui/CardListSkeleton';
 import ConfirmSheet from '../../components/ui/ConfirmSheet';
 import ErrorNotice from '../../components/ui/ErrorNotice';
 import PagedList from '../../components/ui/PagedList';

@@ -4,12 +4,12 @@ import NotificationRow, {
   NOTIFICATION_IMAGE_SIZE,
 } from '../../components/notifications/NotificationRow';
 import PermissionCard from '../../components/notifications/PermissionCard';
+import CardListSkeleton from '../../components/ui/CardListSkeleton';
 import IconButton from '../../components/ui/IconButton';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import ScrollContent from '../../components/ui/ScrollContent';
 import Section from '../../components/ui/Section';
-import Skeleton, { SkeletonRows } from '../../components/ui/Skeleton';
 import StackHeader from '../../components/ui/StackHeader';
 import StateView from '../../components/ui/StateView';
 import { useAccountId } from '../../hooks/useAccountId';
@@ -45,11 +45,7 @@ const MemberInbox = ({ navigation }) => {
         </>
       }
       renderItem={({ item }) => <NotificationRow notification={item} now={now} />}
-      skeleton={
-        <Skeleton>
-          <SkeletonRows rowCount={7} imageSize={NOTIFICATION_IMAGE_SIZE} />
-        </Skeleton>
-      }
+      skeleton={<CardListSkeleton imageSize={NOTIFICATION_IMAGE_SIZE} />}
       empty={
         <StateView
           artwork="amplifier-violet"

@@ -1,6 +1,6 @@
-import Card from '../ui/Card';
-import Column from '../ui/Column';
-import Skeleton, { SkeletonLines, SkeletonRows } from '../ui/Skeleton';
+import Card from './Card';
+import Column from './Column';
+import Skeleton, { SkeletonLines, SkeletonRows } from './Skeleton';
 
 const CARD_COUNT = 6;
 
