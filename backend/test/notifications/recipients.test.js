@@ -75,7 +75,12 @@ test('a retried create notifies no one', async () => {
 for (const [description, initialFields, changedFields, expectedKinds] of [
   ['a new date', {}, NEW_DATE, buildFanKinds('eventRescheduled')],
   ['a new end', {}, { endsAt: '2027-03-06T02:00' }, buildFanKinds('eventChanged')],
-  ['a corrected time zone', {}, { timeZone: 'Atlantic/Canary' }, {}],
+  [
+    'a corrected time zone',
+    {},
+    { timeZone: 'Atlantic/Canary', startsAt: EVENT_INPUT.startsAt },
+    {},
+  ],
   ['a new venue', {}, { venue: 'La Fundición' }, buildFanKinds('eventChanged')],
   ['a new city', {}, { city: 'Vigo' }, { ...buildFanKinds('eventChanged'), otherCity: 'newEvent' }],
   ['a postponement', {}, { status: 'postponed' }, buildFanKinds('eventPostponed')],
